@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name, include, options) => ({
+  test: { name, include, testTimeout: 90_000, hookTimeout: 120_000, ...options },
+});
+const onEmulators = { globalSetup: 'tests/support/emulators.js' };
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('unit', ['{domain,functions,dev,bench}/**/*.test.js', 'tests/unit/**/*.test.js']),
+      project('backend', ['tests/{backend,rules,contracts}/**/*.test.js'], onEmulators),
+      project('peers', ['tests/peers/**/*.test.js'], { ...onEmulators, fileParallelism: false }),
+      project('outside', ['tests/outside/**/*.test.js']),
+    ],
+  },
+});
