@@ -1,0 +1,92 @@
+import { Refusal } from '../refusal.js';
+import { areaOf, clamp, distance, isConvex, perspectiveOnto, toPixels } from './geometry.js';
+import { pageAspect } from './proportions.js';
+import { shrink } from './shrink.js';
+
+// Bounds the result's size whatever the corners are. A long till receipt is about 1 to 8.
+const MAX_ASPECT = 12;
+
+/**
+ * The size of the straightened page, in its true proportions: `width` wide, or `maxSide` on its
+ * long side, or the smaller of the two if both are given. With neither, it keeps the photo's detail.
+ */
+export function pageSize(photo, corners, { width, maxSide } = {}) {
+  const quad = toPixels(corners, photo);
+  if (!isConvex(quad)) {
+    throw new Refusal('bad_corners', "A scanned page's corners cross. Adjust them and try again.");
+  }
+  const aspect = clamp(pageAspect(quad, photo), 1 / MAX_ASPECT, MAX_ASPECT);
+  const limits = [width, maxSide && maxSide * Math.min(1, aspect)].filter(Boolean);
+  const widest = Math.max(distance(quad[0], quad[1]), distance(quad[3], quad[2]));
+  const wide = limits.length > 0 ? Math.min(...limits) : widest;
+  return { width: Math.max(1, Math.round(wide)), height: Math.max(1, Math.round(wide / aspect)) };
+}
+
+/**
+ * Straightens the page within `corners`: fractions of the photo, clockwise from the top left.
+ * Takes and gives `{data, width, height, channels}`; `limits` are those of `pageSize`.
+ */
+export function warpPage(photo, corners, limits) {
+  const size = pageSize(photo, corners, limits);
+  const quad = toPixels(corners, photo);
+  // Sampling far apart would drop thin strokes, so a much larger photo is averaged down first.
+  const reduction = Math.sqrt(areaOf(quad) / (size.width * size.height));
+  const factor = clamp(Math.floor(reduction), 1, Math.min(photo.width, photo.height));
+  const map = perspectiveOnto(quad.map(({ x, y }) => ({ x: x / factor, y: y / factor })));
+  return resample(shrink(photo, factor), map, size);
+}
+
+function resample(photo, { a, b, c, d, e, f, g, h }, { width, height }) {
+  const { data: source, channels } = photo;
+  const stride = photo.width * channels;
+  const lastX = photo.width - 1;
+  const lastY = photo.height - 1;
+  const data = new Uint8Array(width * height * channels);
+  const unseen = new Uint8Array(width * height);
+
+  for (let row = 0, pixel = 0; row < height; row++) {
+    const v = (row + 0.5) / height;
+    const [rowX, rowY, rowW] = [b * v + c, e * v + f, h * v + 1];
+    for (let column = 0; column < width; column++, pixel++) {
+      const u = (column + 0.5) / width;
+      const w = g * u + rowW;
+      let x = (a * u + rowX) / w - 0.5;
+      let y = (d * u + rowY) / w - 0.5;
+      if (x <= -1 || y <= -1 || x >= lastX + 1 || y >= lastY + 1) {
+        unseen[pixel] = 1;
+        continue;
+      }
+      if (x < 0) x = 0;
+      if (y < 0) y = 0;
+      const left = x | 0;
+      const top = y | 0;
+      const right = left < lastX ? channels : 0;
+      const below = top < lastY ? stride : 0;
+      x -= left;
+      y -= top;
+      let at = top * stride + left * channels;
+      for (let out = pixel * channels, end = out + channels; out < end; out++, at++) {
+        const upperLeft = source[at];
+        const lowerLeft = source[at + below];
+        const upper = upperLeft + (source[at + right] - upperLeft) * x;
+        const lower = lowerLeft + (source[at + below + right] - lowerLeft) * x;
+        data[out] = upper + (lower - upper) * y + 0.5;
+      }
+    }
+  }
+  if (unseen.includes(1)) fillWithPageColour(data, channels, unseen);
+  return { data, width, height, channels };
+}
+
+/** What lay outside the photo takes the page's mean colour, since white would fax as an edge. */
+function fillWithPageColour(data, channels, unseen) {
+  const seenCount = unseen.length - unseen.reduce((count, flag) => count + flag, 0);
+  for (let channel = 0; channel < channels; channel++) {
+    let sum = 0;
+    for (let at = channel; at < data.length; at += channels) sum += data[at];
+    const mean = seenCount > 0 ? Math.round(sum / seenCount) : 255;
+    for (let pixel = 0; pixel < unseen.length; pixel++) {
+      if (unseen[pixel]) data[pixel * channels + channel] = mean;
+    }
+  }
+}
