@@ -47,3 +47,5 @@ export const submitRequestSchema = z.object({
   coverSheet: coverSheetSchema.nullable(),
   maxCents: z.int().min(0),
 });
+
+export const faxIdInput = z.object({ faxId: idSchema });

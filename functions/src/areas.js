@@ -1,0 +1,24 @@
+import accounts from './accounts/index.js';
+import billing from './billing/index.js';
+import faxes from './faxes/index.js';
+import integrations from './integrations/index.js';
+import notifications from './notifications/index.js';
+import numbers from './numbers/index.js';
+import receiving from './receiving/index.js';
+import retention from './retention/index.js';
+import sending from './sending/index.js';
+import triage from './triage/index.js';
+
+/** Each area declares its calls, file routes, jobs and schedules; see docs/architecture.md. */
+export const areas = [
+  accounts,
+  billing,
+  faxes,
+  integrations,
+  notifications,
+  numbers,
+  receiving,
+  retention,
+  sending,
+  triage,
+];
