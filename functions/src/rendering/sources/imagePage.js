@@ -1,0 +1,74 @@
+import { pageSize, warpPage } from '@faxwren/domain/scan/warp.js';
+import sharp from 'sharp';
+import { paste } from '../canvas.js';
+
+// Its cache would keep decoded pages, and their memory, after a fax is done.
+sharp.cache(false);
+
+export const fromRaw = ({ data, width, height, channels = 1 }) =>
+  sharp(data, { raw: { width, height, channels } });
+
+/** Greyscale pixels of exactly this size, after a clockwise `rotation`. */
+export async function greyPixels(image, { width, height, rotation = 0 }, kernel = 'cubic') {
+  const [across, down] = rotation % 180 ? [height, width] : [width, height];
+  const data = await image
+    .flatten({ background: 'white' })
+    .greyscale()
+    .resize(across, down, { fit: 'fill', kernel })
+    .raw()
+    .toBuffer();
+  if (rotation === 0) return { data, width, height };
+  const unturned = fromRaw({ data, width: across, height: down });
+  return { data: await unturned.rotate(rotation).greyscale().raw().toBuffer(), width, height };
+}
+
+/** The sheet between four corners of a photo, straightened. */
+function croppedPage(photo, read, corners) {
+  const sheet = pageSize(photo, corners);
+  return {
+    ...sheet,
+    isPaper: true,
+    isCaptured: true,
+    async draw(canvas, box) {
+      const width = box.rotation % 180 ? box.height : box.width;
+      // The warp samples points, so detail much finer than the fax would come through as noise.
+      const scale = Math.min(1, (1.5 * width) / sheet.width);
+      const size = {
+        width: Math.ceil(photo.width * scale),
+        height: Math.ceil(photo.height * scale),
+      };
+      const pixels = await read((image) => greyPixels(image, size));
+      const straight = warpPage({ ...pixels, channels: 1 }, corners, { width });
+      paste(canvas, await greyPixels(fromRaw(straight), box), box);
+    },
+  };
+}
+
+/**
+ * A page made of one image. `read(use)` lends the upright image as a sharp pipeline, `pixels` is
+ * its size, and `inches` its size on paper where the file says so.
+ */
+export function imagePage({ read, pixels, inches, isBilevel = false }) {
+  return {
+    ...(inches ?? pixels),
+    isSized: Boolean(inches),
+    isPaper: Boolean(inches) || isBilevel,
+    isCaptured: !isBilevel,
+    dots: isBilevel ? pixels : undefined,
+    crop: (corners) => croppedPage(pixels, read, corners),
+    async draw(canvas, box) {
+      const keepsDots = isBilevel && box.width === pixels.width && box.height >= pixels.height;
+      const kernel = keepsDots ? 'nearest' : undefined;
+      paste(canvas, await read((image) => greyPixels(image, box, kernel)), box);
+    },
+    picture: ({ width, height }) =>
+      read((image) =>
+        image
+          .flatten({ background: 'white' })
+          .resize(width, height, { fit: 'fill' })
+          .toColourspace(isBilevel ? 'b-w' : 'srgb')
+          .png()
+          .toBuffer(),
+      ),
+  };
+}

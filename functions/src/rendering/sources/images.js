@@ -1,0 +1,99 @@
+import { MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
+import { Refusal, refusal } from '@faxwren/domain/refusal.js';
+import sharp from 'sharp';
+import { readDirectories } from '../format/tiffDirectories.js';
+import { checkPixels, MAX_HEIC_MEGAPIXELS } from '../limits.js';
+import { fromRaw, imagePage } from './imagePage.js';
+import { inchesOf } from './tiffSize.js';
+
+const THUMBNAIL_FLAG = 1;
+const MAX_MISSING_BYTES = 4 * 1024 * 1024;
+// Line noise spoils a row here and there in many calls, and the page reads as well as ever.
+const HARMLESS_BAD_ROWS = 0.02;
+
+async function decoding(work) {
+  try {
+    return await work();
+  } catch (error) {
+    throw error instanceof Refusal ? error : refusal('unreadable_image');
+  }
+}
+
+// Many cameras and scanners write files that draw warnings and are whole.
+const load = (bytes, options) =>
+  sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false, ...options });
+
+/** `pages` are functions, so that one page's fault is met only when that page is used. */
+function imageSource(pages) {
+  return {
+    kind: 'image',
+    pageCount: pages.length,
+    withPage: (index, use) => use(pages[index]()),
+    async verify() {
+      for (const page of pages.slice(0, MAX_FAX_PAGES)) {
+        await page().picture({ width: 64, height: 64 });
+      }
+    },
+  };
+}
+
+export async function openPicture(bytes) {
+  const { autoOrient: pixels } = await decoding(() => load(bytes).metadata());
+  checkPixels(pixels);
+  const read = (use) => decoding(() => use(load(bytes)));
+  return imageSource([() => imagePage({ read, pixels })]);
+}
+
+export async function openHeic(bytes) {
+  const { default: decode } = await import('heic-decode');
+  const images = await decoding(() => decode.all({ buffer: bytes }));
+  const pixels = { width: images[0].width, height: images[0].height };
+  images.dispose();
+  checkPixels(pixels, MAX_HEIC_MEGAPIXELS);
+  const read = (use) =>
+    decoding(async () => use(fromRaw({ ...(await decode({ buffer: bytes })), channels: 4 })));
+  return imageSource([() => imagePage({ read, pixels })]);
+}
+
+function tiffPage(fields, read) {
+  checkPixels(fields);
+  const upright = ({ width, height }) =>
+    fields.orientation > 4 ? { width: height, height: width } : { width, height };
+  const isBilevel = (fields.bitsPerSample ?? 1) === 1;
+  const inches = inchesOf(fields, isBilevel);
+  return imagePage({ read, isBilevel, pixels: upright(fields), inches: inches && upright(inches) });
+}
+
+export function openTiff(file, { salvage }) {
+  const { directories, isCut } = readDirectories(file);
+  const last = directories.at(-1);
+  if (!last) throw refusal('unreadable_image');
+  const missingBytes = last.stripOffsets + last.stripByteCounts - file.length;
+  const isShort = isCut || missingBytes > 0;
+  if (isShort && !salvage) throw refusal('unreadable_image');
+
+  // The decoder drops a whole strip that runs past the end of the file.
+  const bytes =
+    missingBytes > 0
+      ? Buffer.concat([file], file.length + Math.min(missingBytes, MAX_MISSING_BYTES))
+      : file;
+  let hasBadRows = directories.some(
+    ({ badFaxLines, height }) => badFaxLines > height * HARMLESS_BAD_ROWS,
+  );
+
+  async function readPage(page, use) {
+    try {
+      return await use(load(bytes, { page }));
+    } catch (error) {
+      if (!salvage) throw error;
+      hasBadRows = true;
+      return use(load(bytes, { page, failOn: 'none' }));
+    }
+  }
+
+  const pages = directories.flatMap((fields, index) => {
+    if (fields.subfileType & THUMBNAIL_FLAG && directories.length > 1) return [];
+    return () => tiffPage(fields, (use) => decoding(() => readPage(index, use)));
+  });
+  return { ...imageSource(pages), isDamaged: () => isShort || hasBadRows };
+}

@@ -1,0 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { offerFallbackFonts } from './pdfFonts.js';
+
+const { resolve } = createRequire(import.meta.url);
+
+async function start() {
+  const { init } = await import('@embedpdf/pdfium');
+  const api = await init({ wasmBinary: await readFile(resolve('@embedpdf/pdfium/pdfium.wasm')) });
+  const runtime = api.pdfium;
+  const { malloc, free } = runtime.wasmExports;
+  const results = malloc(64);
+
+  const pdfium = Object.assign(api, {
+    runtime,
+    malloc,
+    free,
+    /** A view of PDFium's memory, good until the next call into it. */
+    view: (pointer, length) => runtime.HEAPU8.subarray(pointer, pointer + length),
+    /** The `count` 32-bit values that `call` writes to the pointers it is given. */
+    values(ArrayType, count, call) {
+      runtime.HEAPU8.fill(0, results, results + 4 * count);
+      call(...Array.from({ length: count }, (_, index) => results + 4 * index));
+      return [...new ArrayType(runtime.HEAPU8.buffer, results, count)];
+    },
+    /** The bytes from a `call(buffer, size)` that gives the size it needs. */
+    bytes(call) {
+      const length = call(0, 0);
+      const pointer = malloc(length);
+      call(pointer, length);
+      const copy = Buffer.from(pdfium.view(pointer, length));
+      free(pointer);
+      return copy;
+    },
+  });
+  pdfium.PDFiumExt_Init();
+  offerFallbackFonts(pdfium);
+  return pdfium;
+}
+
+let started;
+
+export const loadPdfium = () => (started ??= start());
+
+/** After a crash its memory can't be trusted, so the next document gets a new instance. */
+export function discardPdfium(pdfium) {
+  pdfium.hasCrashed = true;
+  started = undefined;
+}
