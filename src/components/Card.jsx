@@ -1,0 +1,51 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { Mark } from './Mark';
+import { Divider } from './Rules';
+import { Text } from './Text';
+
+/** `divided` rules off its children as rows. `inset` is for a card on a sheet or in a card. */
+export function Card({ divided = false, inset = false, className = '', children, ...props }) {
+  return (
+    <View
+      className={`rounded-2xl ${inset ? 'bg-canvas' : 'bg-surface'} ${divided ? 'px-4' : 'p-4'} ${className}`}
+      {...props}
+    >
+      {divided
+        ? Children.toArray(children).map((row, index) => (
+            <Fragment key={row.key}>
+              {index > 0 && <Divider />}
+              {row}
+            </Fragment>
+          ))
+        : children}
+    </View>
+  );
+}
+
+/** The mint card with a screen's main figure. Text inside takes the tone "onBrand". */
+export function Hero({ className = '', children }) {
+  return (
+    <View className={`overflow-hidden rounded-2xl bg-brand p-4 ${className}`}>
+      <View className="absolute right-0 top-0 opacity-10">
+        <Mark size={128} tone="onBrand" />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A heading, with an optional `action` at its right, above its content. */
+export function Section({ title, action, className = '', children }) {
+  return (
+    <View className={`gap-3 ${className}`}>
+      <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-3">
+        <Text variant="heading" level={2} className="shrink">
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}

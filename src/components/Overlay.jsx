@@ -1,0 +1,44 @@
+import { useContext } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmOutlet } from '../context/ConfirmContext';
+import { CoveredContext } from '../context/CoveredContext';
+import { useTheme } from '../context/ThemeContext';
+import { ThemeScope } from './ThemeScope';
+
+/** A modal layer over a scrim. Escape, Android's back button and a tap outside call `onClose`. */
+export function Overlay({ visible, label, onClose, onDismiss, className = '', style, children }) {
+  const { scheme } = useTheme();
+  const isCovered = useContext(CoveredContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={visible && !isCovered}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <GestureHandlerRootView>
+        <ThemeScope scheme={scheme}>
+          <View
+            className="absolute inset-0 bg-ink/60"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose?.()}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+            <View className={className} style={[styles.layer, style]}>
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+          {visible && <ConfirmOutlet />}
+        </ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+// "box-none" lets a tap beside the content reach the scrim, and has no class.
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });
