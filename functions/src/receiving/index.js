@@ -1,0 +1,13 @@
+import { faxIdInput } from '@faxwren/domain/sendingSchemas.js';
+import { collectArrivals } from './collect.js';
+import { receiveFax } from './intake.js';
+import { markUnread } from './receivedFax.js';
+
+export default {
+  calls: { markUnread: { input: faxIdInput, run: markUnread } },
+  jobs: { receiveFax: { run: receiveFax } },
+  everyMinute: collectArrivals,
+  async onCarrierNotice(ctx, { attemptId }) {
+    if (!attemptId) await collectArrivals(ctx);
+  },
+};

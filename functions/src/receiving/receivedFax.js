@@ -1,0 +1,20 @@
+import { Refusal } from '@faxwren/domain/refusal.js';
+import { faxRef } from '../core/refs.js';
+import { ownFax } from '../faxes/access.js';
+
+/** Runs `change(tx, fax)` on one of the caller's received faxes. */
+export async function changeReceivedFax(ctx, caller, faxId, change) {
+  await ctx.db.transaction(
+    async (tx) => {
+      const fax = await ownFax(ctx, caller, faxId, tx);
+      if (fax.direction !== 'in') {
+        throw new Refusal('not_received', 'This works only on a received fax.', { status: 409 });
+      }
+      change(tx, fax);
+    },
+    { lock: caller.uid },
+  );
+}
+
+export const markUnread = (ctx, caller, { faxId }) =>
+  changeReceivedFax(ctx, caller, faxId, (tx) => tx.update(faxRef(ctx, faxId), { readAt: null }));
