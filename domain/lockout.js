@@ -1,3 +1,5 @@
+import { Refusal } from './refusal.js';
+
 export const MAX_FAILURES = 5;
 export const LOCK_SECONDS = 15 * 60;
 const WINDOW_MS = 15 * 60 * 1000;
@@ -16,7 +18,15 @@ export function withFailure(tally, now) {
   return { failures, lockedUntil: locks ? Number(now) + LOCK_SECONDS * 1000 : 0 };
 }
 
-export function lockMessage(seconds) {
-  const minutes = Math.ceil(seconds / 60);
-  return `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
+/** Takes back a failure that was counted for a guess which then couldn't be checked. */
+export function withoutFailure(tally, at) {
+  const index = tally.failures.indexOf(Number(at));
+  if (index < 0) return tally;
+  return { failures: tally.failures.filter((_, other) => other !== index), lockedUntil: 0 };
+}
+
+export function lockedOut(retryAfterSeconds) {
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const message = `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
+  return new Refusal('locked_out', message, { status: 429, retryAfterSeconds });
 }

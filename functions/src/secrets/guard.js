@@ -2,7 +2,10 @@ import { Refusal } from '@faxwren/domain/refusal.js';
 import PQueue from 'p-queue';
 
 const busy = () =>
-  new Refusal('busy', 'Faxwren is busy. Try again in a moment.', { status: 429, retryAfter: 1 });
+  new Refusal('busy', 'Faxwren is busy. Try again in a moment.', {
+    status: 429,
+    retryAfterSeconds: 1,
+  });
 
 /**
  * Bounds how much hashing runs and waits. A lane runs one task at a time, so a flood aimed at one

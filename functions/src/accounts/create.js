@@ -1,0 +1,38 @@
+import { PLANS } from '@faxwren/domain/pricing.js';
+import { read } from '../core/db.js';
+import { userRef } from '../core/refs.js';
+import { gateRef } from './refs.js';
+
+export function createAccount(ctx, { uid, email, appleSub = null }) {
+  return ctx.db.transaction(async (tx) => {
+    if (await read(userRef(ctx, uid), tx)) return;
+    tx.create(userRef(ctx, uid), {
+      email,
+      passwordHash: null,
+      appleSub,
+      registeredEmails: [],
+      plan: 'free',
+      creditsCents: 0,
+      includedPagesLeft: 0,
+      retentionDays: PLANS.free.retentionDays[0],
+      baaSignedAt: null,
+      createdAt: ctx.clock.now(),
+      senderName: null,
+      callbackNumber: null,
+      timeZone: null,
+      notifications: { received: true, delivered: true, failed: true },
+      number: null,
+      numberReleaseAt: null,
+      subscription: null,
+      appLock: null,
+    });
+    tx.create(gateRef(ctx, uid), {
+      userId: uid,
+      epoch: 0,
+      vaultOn: false,
+      unlockedSessions: [],
+      confirmation: null,
+      credentials: null,
+    });
+  });
+}
