@@ -126,7 +126,7 @@ export async function faxTiff({
     const pixels = await greyPage(pdf, box);
     const canvas = blankCanvas(width, height);
     paste(canvas, pixels, box);
-    written.push({ width, height, dpi, strip: encodeG4(toBilevel(canvas, { box })) });
+    written.push({ width, height, dpi, strip: encodeG4(toBilevel(canvas)) });
   }
   return writeDocument(written);
 }

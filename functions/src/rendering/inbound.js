@@ -21,8 +21,7 @@ async function keepPage(page) {
 
   const canvas = blankCanvas(width, height);
   const box = { left: 0, top: 0, width, height, rotation: 0 };
-  await page.draw(canvas, box);
-  const strip = encodeG4(toBilevel(canvas, { ...page, box }));
+  const strip = encodeG4(toBilevel(canvas, await page.draw(canvas, box)));
   return { width, height, dpi: { x: width / inchesWide, y: height / inchesLong }, strip };
 }
 

@@ -21,8 +21,7 @@ function warningFor(bitmap, box) {
 async function renderPage(page, rotation) {
   const { rows, box } = placePage(page, rotation);
   const canvas = blankCanvas(FAX_WIDTH, rows);
-  await page.draw(canvas, box);
-  const bitmap = toBilevel(canvas, { ...page, box });
+  const bitmap = toBilevel(canvas, await page.draw(canvas, box));
   return {
     width: FAX_WIDTH,
     height: HEADER_ROWS + rows,

@@ -1,11 +1,36 @@
-import { blankBitmap, setDot } from '../format/bitmap.js';
+import { halftone } from './halftone.js';
+import { evenOutLight } from './lighting.js';
+import { findPhotographs } from './photographs.js';
+import { separateInk } from './shading.js';
+import { Tiles } from './tiles.js';
 
-export function toBilevel(canvas) {
-  const bitmap = blankBitmap(canvas);
-  for (let y = 0; y < canvas.height; y++) {
-    for (let x = 0; x < canvas.width; x++) {
-      if (canvas.data[y * canvas.stride + x] < 140) setDot(bitmap, x, y, true);
+// A fifth of a Letter page. A smaller image is more likely a logo than a sheet of paper.
+const MIN_SHEET_TILES = 11_000;
+
+/**
+ * Turns a greyscale canvas into a bitmap, and spoils the canvas. `imageBoxes` are the parts that
+ * came from grey or colour images, and may hold noise, uneven light or photographs.
+ */
+export function toBilevel(canvas, imageBoxes = []) {
+  let tiles = new Tiles(canvas);
+  const inImage = new Uint8Array(tiles.count);
+  const inPhotograph = new Uint8Array(tiles.count);
+  const photographs = [];
+
+  for (const box of imageBoxes) {
+    const area = tiles.under(box);
+    for (const tile of area.tiles) inImage[tile] = 1;
+    const found = findPhotographs(tiles, area);
+    for (const photograph of found) for (const tile of photograph) inPhotograph[tile] = 1;
+    photographs.push(...found);
+
+    if (area.tiles.length >= MIN_SHEET_TILES && found[0]?.length !== area.tiles.length) {
+      evenOutLight(tiles, area, inPhotograph);
+      tiles = new Tiles(canvas);
     }
   }
+
+  const bitmap = separateInk(tiles, inImage, inPhotograph);
+  for (const photograph of photographs) halftone(bitmap, tiles, photograph);
   return bitmap;
 }

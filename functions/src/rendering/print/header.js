@@ -38,7 +38,7 @@ function drawBands(pageCount, { sender, senderNumber, at, timeZone }) {
 async function bitmapOf(band) {
   const canvas = blankCanvas(BAND.width, BAND.height);
   await band.draw(canvas, BAND);
-  return toBilevel(canvas, { box: BAND });
+  return toBilevel(canvas);
 }
 
 /** 47 CFR 68.318(d) wants the date, the time, the sender and the sender's number on a fax. */

@@ -8,9 +8,17 @@ sharp.cache(false);
 export const fromRaw = ({ data, width, height, channels = 1 }) =>
   sharp(data, { raw: { width, height, channels } });
 
-/** Greyscale pixels of exactly this size, after a clockwise `rotation`. */
-export async function greyPixels(image, { width, height, rotation = 0 }, kernel = 'cubic') {
+// Many cameras and scanners write files that draw warnings and are whole.
+export const loadImage = (bytes, options) =>
+  sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false, ...options });
+
+/**
+ * Greyscale pixels of exactly this size, after a clockwise `rotation`. `dots` is the size of a
+ * black-and-white image, whose rows are only repeated if it is already as wide as wanted.
+ */
+export async function greyPixels(image, { width, height, rotation = 0 }, dots) {
   const [across, down] = rotation % 180 ? [height, width] : [width, height];
+  const kernel = dots?.width === across && dots.height <= down ? 'nearest' : 'cubic';
   const data = await image
     .flatten({ background: 'white' })
     .greyscale()
@@ -28,7 +36,6 @@ function croppedPage(photo, read, corners) {
   return {
     ...sheet,
     isPaper: true,
-    isCaptured: true,
     async draw(canvas, box) {
       const width = box.rotation % 180 ? box.height : box.width;
       // The warp samples points, so detail much finer than the fax would come through as noise.
@@ -40,6 +47,7 @@ function croppedPage(photo, read, corners) {
       const pixels = await read((image) => greyPixels(image, size));
       const straight = warpPage({ ...pixels, channels: 1 }, corners, { width });
       paste(canvas, await greyPixels(fromRaw(straight), box), box);
+      return [box];
     },
   };
 }
@@ -49,17 +57,16 @@ function croppedPage(photo, read, corners) {
  * its size, and `inches` its size on paper where the file says so.
  */
 export function imagePage({ read, pixels, inches, isBilevel = false }) {
+  const dots = isBilevel ? pixels : undefined;
   return {
     ...(inches ?? pixels),
     isSized: Boolean(inches),
-    isPaper: Boolean(inches) || isBilevel,
-    isCaptured: !isBilevel,
-    dots: isBilevel ? pixels : undefined,
+    isPaper: isBilevel,
+    dots,
     crop: (corners) => croppedPage(pixels, read, corners),
     async draw(canvas, box) {
-      const keepsDots = isBilevel && box.width === pixels.width && box.height >= pixels.height;
-      const kernel = keepsDots ? 'nearest' : undefined;
-      paste(canvas, await read((image) => greyPixels(image, box, kernel)), box);
+      paste(canvas, await read((image) => greyPixels(image, box, dots)), box);
+      return isBilevel ? [] : [box];
     },
     picture: ({ width, height }) =>
       read((image) =>

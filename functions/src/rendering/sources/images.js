@@ -1,9 +1,8 @@
 import { MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
-import sharp from 'sharp';
 import { readDirectories } from '../format/tiffDirectories.js';
 import { checkPixels, MAX_HEIC_MEGAPIXELS } from '../limits.js';
-import { fromRaw, imagePage } from './imagePage.js';
+import { fromRaw, imagePage, loadImage } from './imagePage.js';
 import { inchesOf } from './tiffSize.js';
 
 const THUMBNAIL_FLAG = 1;
@@ -18,10 +17,6 @@ async function decoding(work) {
     throw error instanceof Refusal ? error : refusal('unreadable_image');
   }
 }
-
-// Many cameras and scanners write files that draw warnings and are whole.
-const load = (bytes, options) =>
-  sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false, ...options });
 
 /** `pages` are functions, so that one page's fault is met only when that page is used. */
 function imageSource(pages) {
@@ -38,9 +33,9 @@ function imageSource(pages) {
 }
 
 export async function openPicture(bytes) {
-  const { autoOrient: pixels } = await decoding(() => load(bytes).metadata());
+  const { autoOrient: pixels } = await decoding(() => loadImage(bytes).metadata());
   checkPixels(pixels);
-  const read = (use) => decoding(() => use(load(bytes)));
+  const read = (use) => decoding(() => use(loadImage(bytes)));
   return imageSource([() => imagePage({ read, pixels })]);
 }
 
@@ -83,11 +78,11 @@ export function openTiff(file, { salvage }) {
 
   async function readPage(page, use) {
     try {
-      return await use(load(bytes, { page }));
+      return await use(loadImage(bytes, { page }));
     } catch (error) {
       if (!salvage) throw error;
       hasBadRows = true;
-      return use(load(bytes, { page, failOn: 'none' }));
+      return use(loadImage(bytes, { page, failOn: 'none' }));
     }
   }
 

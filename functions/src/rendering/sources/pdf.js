@@ -1,6 +1,8 @@
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { discardPdfium, loadPdfium } from './pdfium.js';
+import { surveyPage } from './pdfObjects.js';
 import { pdfPage } from './pdfPage.js';
+import { keyFinder } from './pdfScans.js';
 
 const DYNAMIC_XFA = 2;
 
@@ -15,6 +17,8 @@ export async function openPdf(bytes) {
   }
   const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
   const form = pdfium.PDFiumExt_InitFormFillEnvironment(document, formInfo);
+
+  const hasKey = keyFinder(bytes);
 
   function close() {
     if (pdfium.hasCrashed) return;
@@ -34,7 +38,7 @@ export async function openPdf(bytes) {
     if (!page) throw refusal('unreadable_pdf');
     pdfium.FORM_OnAfterLoadPage(page, form);
     try {
-      return await use(pdfPage(pdfium, { page, form }));
+      return await use(pdfPage(pdfium, { page, form, hasKey }, surveyPage(pdfium, page).images));
     } catch (error) {
       if (!(error instanceof Refusal)) discardPdfium(pdfium);
       throw error;

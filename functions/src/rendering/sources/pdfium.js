@@ -32,6 +32,8 @@ async function start() {
       free(pointer);
       return copy;
     },
+    /** The same, as a string without its closing zero. */
+    text: (call, encoding = 'latin1') => pdfium.bytes(call).toString(encoding).slice(0, -1),
   });
   pdfium.PDFiumExt_Init();
   offerFallbackFonts(pdfium);

@@ -1,0 +1,92 @@
+import { WHITE } from '../canvas.js';
+import { setDot } from '../format/bitmap.js';
+import { findPanels, SAME_TONE } from './panels.js';
+import { threshold } from './threshold.js';
+import { brighter, TILE } from './tiles.js';
+
+const TOO_DARK_TO_WRITE_ON = 64;
+const DARK = 112;
+const TOO_PALE_FOR_LIGHT_TEXT = 205;
+// The step in tone that earns a whitened fill an outline. An empty one is all there is to see.
+const OUTLINE_STEP = { written: 60, empty: 24 };
+const OUTLINE_DOTS = 2;
+
+/** The stroke of a large letter or a marker pen, as against a box or a bar. */
+function isThickStroke({ body, rim, bounds, isSunken }) {
+  const [width, height] = [bounds.right - bounds.left + 1, bounds.bottom - bounds.top + 1];
+  const isBox = body.length > 0.9 * width * height && height < 2 * width;
+  return isSunken && !isBox && body.length < 2 * rim.length;
+}
+
+function staysBlack(panel) {
+  if (panel.tone < TOO_DARK_TO_WRITE_ON) return true;
+  if (panel.hasLightText) return panel.tone < TOO_PALE_FOR_LIGHT_TEXT;
+  return !panel.hasDarkText && (panel.tone < DARK || isThickStroke(panel));
+}
+
+function lowerGround(grounds, { across, brightest, count }, { body }) {
+  for (const tile of body) {
+    for (let middle = tile - across; middle <= tile + across; middle += across) {
+      for (let near = Math.max(0, middle - 1); near <= middle + 1 && near < count; near++) {
+        if (brightest[tile] < grounds[near]) grounds[near] = brightest[tile];
+      }
+    }
+  }
+}
+
+function paintWhere(bitmap, tiles, tile, isBlack, holds) {
+  const { stride, width, height } = tiles.canvas;
+  const [left, top] = [tiles.left(tile), tiles.top(tile)];
+  const right = Math.min(left + TILE, width - OUTLINE_DOTS);
+  const bottom = Math.min(top + TILE, height - OUTLINE_DOTS);
+  for (let y = Math.max(top, OUTLINE_DOTS); y < bottom; y++) {
+    for (let x = Math.max(left, OUTLINE_DOTS); x < right; x++) {
+      if (holds(y * stride + x)) setDot(bitmap, x, y, isBlack);
+    }
+  }
+}
+
+/** Keeps the shape of a whitened fill, and of any light marks on it. */
+function outline(bitmap, tiles, { lit, tone, hasDarkText }) {
+  const { data, stride } = tiles.canvas;
+  const light = tone + OUTLINE_STEP[hasDarkText ? 'written' : 'empty'];
+  const brightestPair = (at, step) => brighter(data[at - step], data[at + step]);
+  const isEdge = (at) =>
+    data[at] < light &&
+    data[at] >= tone - SAME_TONE &&
+    brighter(brightestPair(at, OUTLINE_DOTS), brightestPair(at, OUTLINE_DOTS * stride)) >= light;
+
+  const edges = new Set();
+  for (const tile of lit) {
+    if (tiles.brightest[tile] < light) continue;
+    edges.add(tile);
+    for (let side = 0; side < 4; side++) edges.add(tiles.beside(tile, side));
+  }
+  for (const tile of edges) paintWhere(bitmap, tiles, tile, true, isEdge);
+}
+
+/** Dark marks would vanish in a blackened fill, so they turn white. */
+function reverseDarkText(bitmap, tiles, { body }) {
+  const { data } = tiles.canvas;
+  for (const tile of body) {
+    if (tiles.contrast(tile) < 40) continue;
+    const middle = tiles.brightest[tile] - tiles.contrast(tile) / 2;
+    paintWhere(bitmap, tiles, tile, false, (at) => data[at] < middle);
+  }
+}
+
+/** Makes each fill all white or all black, whichever keeps what is written on it readable. */
+export function separateInk(tiles, inImage, inPhotograph) {
+  const grounds = new Uint8Array(tiles.count);
+  for (let tile = 0; tile < tiles.count; tile++) grounds[tile] = inPhotograph[tile] ? 0 : WHITE;
+  const [blackened, whitened] = [[], []];
+  for (const panel of findPanels(tiles, inPhotograph))
+    (staysBlack(panel) ? blackened : whitened).push(panel);
+
+  for (const panel of whitened) lowerGround(grounds, tiles, panel);
+  const bitmap = threshold(tiles.canvas, grounds, inImage);
+  for (const panel of whitened)
+    outline(bitmap, tiles, { ...panel, lit: panel.lit.concat(panel.rim) });
+  for (const panel of blackened) if (panel.hasDarkText) reverseDarkText(bitmap, tiles, panel);
+  return bitmap;
+}
