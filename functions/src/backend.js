@@ -5,6 +5,7 @@ import { beforeUserCreated, beforeUserSignedIn } from 'firebase-functions/identi
 import { onSchedule } from 'firebase-functions/scheduler';
 import { PURGE_HOUR_UTC } from '@faxwren/domain/retention.js';
 import { createContext } from './context.js';
+import { createApiApp } from './handlers/api.js';
 import { handleCall } from './handlers/call.js';
 import { createFilesApp } from './handlers/files.js';
 import { createHooksApp } from './handlers/hooks.js';
@@ -39,6 +40,7 @@ export function createBackend(makePorts, options = {}) {
   return {
     call: onCall({ ...light, memory: '1GiB' }, handle(handleCall)),
     files: onRequest({ ...heavy, cors: true }, serve(createFilesApp)),
+    api: onRequest(heavy, serve(createApiApp)),
     hooks: onRequest(heavy, serve(createHooksApp)),
     runJob: onDocumentCreated({ ...heavy, document: 'jobs/{jobId}' }, handle(runNewJob)),
     sweep: onSchedule({ ...heavy, schedule: '* * * * *' }, handle(sweep)),

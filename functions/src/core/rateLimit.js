@@ -1,23 +1,21 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { Refusal } from '@faxwren/domain/refusal.js';
 import { read } from './db.js';
 import { derivedId } from './ids.js';
-import { after, secondsBetween } from './time.js';
+import { secondsBetween } from './time.js';
 
-/** Counts one use against `{ name, uses, seconds }`. Gives the seconds to wait, or 0 if allowed. */
-export function countUse(ctx, limit, subject) {
-  const ref = ctx.db.collection('rateLimits').doc(derivedId(limit.name, subject));
-  return ctx.db.transaction(
-    async (tx) => {
-      const now = ctx.clock.now();
-      const stored = await read(ref, tx);
-      const { uses, expiresAt } =
-        stored?.expiresAt > now ? stored : { uses: 0, expiresAt: after(now, limit.seconds) };
-      if (uses >= limit.uses) return Math.ceil(secondsBetween(now, expiresAt));
-      tx.set(ref, { uses: uses + 1, expiresAt });
-      return 0;
-    },
-    { lock: ref.id },
-  );
+/**
+ * Counts one use against `{ name, uses, seconds }`. Gives the seconds to wait, or 0 if allowed.
+ * Adding before reading lets no use too many through, with no transaction to contend for.
+ */
+export async function countUse(ctx, limit, subject) {
+  const now = ctx.clock.now();
+  const window = Math.floor(now / 1000 / limit.seconds);
+  const expiresAt = new Date((window + 1) * limit.seconds * 1000);
+  const ref = ctx.db.collection('rateLimits').doc(derivedId(limit.name, subject, window));
+  await ref.set({ uses: FieldValue.increment(1), expiresAt }, { merge: true });
+  const { uses } = await read(ref);
+  return uses > limit.uses ? Math.ceil(secondsBetween(now, expiresAt)) : 0;
 }
 
 /** As `countUse`, refusing with the limit's `message`. */

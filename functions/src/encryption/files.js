@@ -1,6 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { Refusal } from '@faxwren/domain/refusal.js';
-import { read } from '../core/db.js';
+import { batchesOf, read } from '../core/db.js';
+import { ownedBy } from '../core/refs.js';
 import { decrypt, encrypt, newDataKey } from './cipher.js';
 
 // Apart from the fax, because the app reads faxes and no client may see a wrapped key.
@@ -27,13 +28,13 @@ async function storedKey(ctx, id) {
 }
 
 /** Two workers storing one file must agree on its key, so the first key written stays. */
-async function keyForStoring(ctx, id, userId) {
+async function keyForStoring(ctx, id, about) {
   const key = newDataKey();
   const encryptedDataKey = await ctx.keyService
     .wrap(key, fileBinding(id))
     .catch(rethrowAsUnavailable);
   try {
-    await keyRef(ctx, id).create({ userId, encryptedDataKey });
+    await keyRef(ctx, id).create({ ...about, encryptedDataKey });
     return key;
   } catch (error) {
     if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
@@ -42,7 +43,7 @@ async function keyForStoring(ctx, id, userId) {
 }
 
 export async function storeFile(ctx, { id, userId, bytes }) {
-  const key = await keyForStoring(ctx, id, userId);
+  const key = await keyForStoring(ctx, id, { userId, byteCount: bytes.length });
   await ctx.mediaStore.put(id, encrypt(key, fileBinding(id), bytes)).catch(rethrowAsUnavailable);
 }
 
@@ -58,8 +59,18 @@ export async function readFile(ctx, id) {
   }
 }
 
+export const fileSize = async (ctx, id) => (await read(keyRef(ctx, id)))?.byteCount ?? 0;
+
 /** The key goes first: without it the file is unreadable even while the store is down. */
 export async function eraseFile(ctx, id) {
   await keyRef(ctx, id).delete();
   await ctx.mediaStore.delete(id).catch(rethrowAsUnavailable);
+}
+
+export async function eraseFilesOf(ctx, uid) {
+  for await (const keys of batchesOf(ownedBy(ctx, 'dataKeys', uid), 20)) {
+    // Here the key is the only record of its file, so the file goes first.
+    await Promise.all(keys.map(({ id }) => ctx.mediaStore.delete(id).catch(rethrowAsUnavailable)));
+    await Promise.all(keys.map(({ ref }) => ref.delete()));
+  }
 }

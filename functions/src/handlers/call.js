@@ -46,6 +46,6 @@ export async function handleCall(ctx, { data, auth, rawRequest }) {
   } catch (error) {
     const { status, code, message, details } = asRefusal(ctx, error, routeName);
     const callableCode = CALLABLE_CODES[status] ?? 'failed-precondition';
-    throw new HttpsError(callableCode, message, { ...withMilliseconds(details), code });
+    throw new HttpsError(callableCode, message, withMilliseconds({ code, message, details }));
   }
 }

@@ -1,8 +1,5 @@
 import { routesOf, runRoute } from './call.js';
-import { addRoute, clientIp, createHttpApp, sendResult } from './http.js';
-
-export const bearerToken = (request) =>
-  request.get('Authorization')?.match(/^Bearer +(\S+) *$/i)?.[1] ?? '';
+import { addRoute, bearerToken, clientIp, createHttpApp, sendResult } from './http.js';
 
 /** The app's routes that move raw bytes, which a callable would have to carry as base64. */
 export function createFilesApp(ctx) {

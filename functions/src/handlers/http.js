@@ -7,6 +7,9 @@ export const clientIp = (request) =>
   request.socket.remoteAddress ??
   'local';
 
+export const bearerToken = (request) =>
+  request.get('Authorization')?.match(/^Bearer +(\S+) *$/i)?.[1] ?? '';
+
 /** What the caller may be told of an error. One that we didn't mean is logged, never quoted. */
 export function asRefusal(ctx, error, route) {
   const isOurs = error instanceof Refusal;

@@ -70,7 +70,8 @@ export function submitFax(ctx, caller, order) {
   );
 }
 
-const digest = (bytes) => createHash('sha256').update(bytes).digest('hex');
+export const contentIdOf = (sources) =>
+  derivedId(sources.map((bytes) => createHash('sha256').update(bytes).digest('hex')));
 
 /** Renders whole files and queues them as one fax. Whatever can be refused cheaply is, first. */
 export async function sendFiles(ctx, caller, { key = newId(), to, sources, onQueued }) {
@@ -79,7 +80,7 @@ export async function sendFiles(ctx, caller, { key = newId(), to, sources, onQue
     throw refusal('too_large');
   }
   const submissionId = submissionIdOf(caller, key);
-  const contentId = derivedId(sources.map(digest));
+  const contentId = contentIdOf(sources);
   // The balance is read first: a twin request that spends it has also recorded its submission.
   const user = await read(userRef(ctx, caller.uid));
   const submission = await findSubmission(ctx, submissionId);

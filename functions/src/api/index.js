@@ -1,0 +1,6 @@
+import { apiUsage } from './activity.js';
+
+export default {
+  calls: { apiUsage: { run: apiUsage } },
+  accountData: ['apiActivity'],
+};

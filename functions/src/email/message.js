@@ -1,0 +1,67 @@
+import { simpleParser } from 'mailparser';
+import { MAX_FAX_BYTES } from '@faxwren/domain/limits.js';
+
+// Base64 and the other parts make a mail larger than the PDFs in it.
+const MAX_MAIL_BYTES = 2 * MAX_FAX_BYTES;
+const HEADER_BYTES = 256 * 1024;
+const PDF_HEADER_WITHIN = 1024;
+const ONLY_WHAT_WE_READ = {
+  skipHtmlToText: true,
+  skipTextToHtml: true,
+  skipTextLinks: true,
+  skipImageLinks: true,
+};
+
+const addressesIn = (header) =>
+  [header ?? []]
+    .flat()
+    .flatMap(({ value }) => value)
+    .flatMap((entry) => entry.group ?? entry)
+    .map(({ address }) => address?.toLowerCase())
+    .filter(Boolean);
+
+const AUTOMATIC_HEADERS = [
+  /^return-path:\s*<\s*>/i,
+  /^auto-submitted:\s*auto-replied/i,
+  /^precedence:\s*(auto_reply|bulk|junk|list)/i,
+  /^x-auto(reply|respond):/i,
+  /^content-type:\s*multipart\/report/i,
+  /^from:[^@]*\b(mailer-daemon|postmaster)@/i,
+];
+
+const hasPdfHeader = ({ content }) => content.subarray(0, PDF_HEADER_WITHIN).includes('%PDF-');
+
+// A zip, a forwarded mail or a Mac's file metadata can hold a PDF's header or name and be none.
+const isWrapper = ({ content, contentType }) =>
+  content.subarray(0, 2).toString() === 'PK' || /^message\/|applefile|ms-tnef/.test(contentType);
+
+const claimsToBePdf = ({ contentType, filename = '' }) =>
+  contentType === 'application/pdf' || /\.pdf$/i.test(filename);
+
+/** The PDFs in order, found by content. One that only claims to be a PDF is kept, as unreadable. */
+const pdfsIn = (attachments) =>
+  attachments
+    .filter((part) => !isWrapper(part) && (hasPdfHeader(part) || claimsToBePdf(part)))
+    .map((part) => ({ name: part.filename, bytes: part.content, isPdf: hasPdfHeader(part) }));
+
+export async function readMessage(raw) {
+  const isOversized = raw.length > MAX_MAIL_BYTES;
+  const mail = await simpleParser(
+    isOversized ? raw.subarray(0, HEADER_BYTES) : raw,
+    ONLY_WHAT_WE_READ,
+  );
+  const hasHeader = (pattern) => mail.headerLines.some(({ line }) => pattern.test(line));
+  const authors = addressesIn(mail.from);
+  return {
+    from: authors.length === 1 ? authors[0] : null,
+    to: addressesIn(mail.to),
+    subject: mail.subject ?? '',
+    messageId: mail.messageId,
+    headerLines: mail.headerLines,
+    isOversized,
+    isReplyFromMachine: AUTOMATIC_HEADERS.some(hasHeader),
+    // A copier may mark its scans this way, so they can be faxed but get no answer as a stranger.
+    isGenerated: hasHeader(/^auto-submitted:\s*auto-/i),
+    pdfs: pdfsIn(mail.attachments),
+  };
+}
