@@ -38,6 +38,7 @@ export function stackAddresses(basePort) {
     clockFile: join(folder, 'clock'),
     webUrl: origin('web'),
     consoleUrl: origin('console'),
+    toolsUrl: `${origin('console')}/tools`,
     authUrl: origin('auth'),
     firestoreUrl: `${origin('firestore')}/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
     functionsUrl,

@@ -1,4 +1,5 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { LOOPBACK, PROJECT_ID, ROOT } from './addresses.js';
@@ -33,8 +34,8 @@ async function configFor({ ports }, { host, withFunctions }) {
 export async function startEmulators(addresses, options = {}) {
   const { host = LOOPBACK, withFunctions = false, signal } = options;
   const configFile = join(ROOT, `firebase.dev.${addresses.basePort}.json`);
-  const tempFolder = join(addresses.folder, 'tmp');
-  await mkdir(tempFolder, { recursive: true });
+  const tempFolder = await mkdtemp(join(tmpdir(), 'faxwren-'));
+  await mkdir(addresses.folder, { recursive: true });
   await writeFile(configFile, JSON.stringify(await configFor(addresses, { host, withFunctions })));
 
   const only = withFunctions ? 'auth,firestore,functions' : 'auth,firestore';
@@ -50,6 +51,7 @@ export async function startEmulators(addresses, options = {}) {
   async function stop() {
     await program.stop();
     await rm(configFile, { force: true });
+    await rm(tempFolder, { force: true, recursive: true });
   }
 
   let isReady = false;

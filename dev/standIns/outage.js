@@ -14,7 +14,6 @@ export function withOutage(name, methods, failure = {}) {
 
   return {
     port: Object.fromEntries(Object.entries(methods).map(([key, method]) => [key, guard(method)])),
-    isReachable: () => reachable,
     setReachable(value) {
       reachable = value;
     },

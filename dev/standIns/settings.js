@@ -1,4 +1,5 @@
 import { DEFAULT_BASE_PORT, stackAddresses } from '../launcher/addresses.js';
+import { devToolSettings } from '../tools/settings.js';
 
 export const SHARED_NUMBER = '+12025550100';
 
@@ -14,6 +15,6 @@ export function devSettings(urls = stackAddresses(DEFAULT_BASE_PORT)) {
       current: '1',
       keys: { 1: Buffer.from('a pepper for local development!!').toString('base64') },
     },
-    tools: {},
+    tools: devToolSettings(urls.toolsUrl),
   };
 }
