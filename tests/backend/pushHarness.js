@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { faxTiff } from '../support/documents.js';
+import { dashboardOf, KNOWN_SENDER, REFERRAL, serveTools } from '../support/toolRig.js';
+import { createTestBackend } from './harness.js';
+
+/** The test backend joined to the tools' stand-ins, with a summarizer that a test can script. */
+export async function createPushBackend() {
+  const rig = await serveTools();
+  let nextSummary = REFERRAL;
+  const summarize = async () => {
+    const summary = await nextSummary;
+    if (summary instanceof Error) throw summary;
+    return summary;
+  };
+  const t = await createTestBackend({
+    clock: rig.clock,
+    settings: rig.settings,
+    ports: { http: rig.http, summarizer: { summarize } },
+  });
+  const document = await faxTiff({ pages: 2 });
+
+  /** A new account with a number. */
+  async function office({ plan = 'paid' } = {}) {
+    const account = await t.account({ plan, withNumber: true });
+    const call = (name, input) => t.call(account, name, input);
+    const mine = (collection, fields) => t.list(collection, { userId: account.uid, ...fields });
+    return {
+      ...dashboardOf(call),
+      account,
+      call,
+      mine,
+      pushes: async () => (await mine('pushes')).sort((a, b) => a.createdAt - b.createdAt),
+      async receive({ from = KNOWN_SENDER, summary = REFERRAL, count = 1 } = {}) {
+        nextSummary = summary;
+        for (let made = 0; made < count; made += 1) {
+          t.standIns.carrier.receive({ to: account.number, from, document, ref: randomUUID() });
+        }
+        await t.advance(0);
+      },
+    };
+  }
+
+  return { ...t, tools: rig.tools, requests: rig.requests, close: rig.close, office };
+}
