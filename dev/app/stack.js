@@ -22,7 +22,9 @@ export function joinDevStack(bundlerUrl, connect) {
     },
   };
   const firebase = connect(settings);
-  connectAuthEmulator(firebase.auth, urlOf('auth'), { disableWarnings: true });
+  for (const auth of [firebase.auth, firebase.secondAuth]) {
+    connectAuthEmulator(auth, urlOf('auth'), { disableWarnings: true });
+  }
   connectFirestoreEmulator(firebase.firestore, hostname, portOf('firestore'));
 
   return { firebase, settings, billing: createFakeBilling(urlOf('console'), firebase.auth) };

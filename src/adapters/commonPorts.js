@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { withConfirmation } from './confirmation';
 import { createAuthPort } from './firebase/auth';
 import { createBackendPort } from './firebase/backend';
 import { createDatabasePort } from './firebase/database';
@@ -8,9 +9,9 @@ import { createPrivateStorage } from './privateStorage';
 
 /** The ports that are the same code on a phone and in a browser. */
 export function createCommonPorts({ firebase, settings, cipher }) {
-  const backend = createBackendPort(firebase, settings.functionsUrl);
+  const backend = withConfirmation(createBackendPort(firebase, settings.functionsUrl));
   return {
-    auth: createAuthPort({ auth: firebase.auth, backend }),
+    auth: createAuthPort({ ...firebase, backend }),
     backend,
     database: createDatabasePort(firebase.firestore),
     storage: AsyncStorage,

@@ -1,4 +1,4 @@
-const LONGEST_EXCURSION_MS = 3 * 60_000;
+export const LONGEST_EXCURSION_MS = 3 * 60_000;
 
 const excursions = new Set();
 

@@ -38,7 +38,7 @@ function ConfirmDialog({ question, onAnswer }) {
   );
 }
 
-/** Serves `useConfirm`. */
+/** Serves `useConfirm`. A question with `render(answer)` draws its own dialog. */
 export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [outlets, setOutlets] = useState([]);
@@ -58,7 +58,7 @@ export function ConfirmProvider({ children }) {
 
   const dialog = question && (
     <ConfirmOutletContext value={NO_OUTLET}>
-      <ConfirmDialog question={question} onAnswer={answer} />
+      {question.render?.(answer) ?? <ConfirmDialog question={question} onAnswer={answer} />}
     </ConfirmOutletContext>
   );
 

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   findFocusedRoute,
   NavigationContainer,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -23,10 +24,19 @@ import { useContainerProps } from './useContainerProps';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+/** A browser keeps the other tabs on the page, where the Tab key would still reach them. */
+function TabScene({ children }) {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
+
 function Tabs() {
   const isWide = useIsWide();
   return (
-    <Tab.Navigator backBehavior="fullHistory" tabBar={(props) => !isWide && <TabBar {...props} />}>
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
+    >
       {screensOf(Tab.Screen, tabRoutes)}
     </Tab.Navigator>
   );

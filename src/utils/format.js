@@ -56,3 +56,10 @@ export function formatRetention(days) {
 
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** "$1.25", "5 plan pages" or "3 plan pages + $0.20". */
+export function formatCost({ planPages, cents }) {
+  if (planPages === 0) return formatMoney(cents);
+  const pages = t('planPages', { count: planPages });
+  return cents === 0 ? pages : `${pages} + ${formatMoney(cents)}`;
+}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 import { createCommonPorts } from '../commonPorts';
+import { duringExcursion } from '../excursions';
 import { connectFirebase } from '../firebase/connect';
 import { createCipher } from './cipher';
 import { createDocumentPorts } from './documents';
@@ -17,7 +18,11 @@ export const connectPhone = (settings) =>
 export function createPhonePorts({ firebase, settings, billing }) {
   return {
     ...createCommonPorts({ firebase, settings, cipher: createCipher() }),
-    billing,
+    billing: {
+      getProducts: () => billing.getProducts(),
+      purchase: (productId) => duringExcursion(() => billing.purchase(productId)),
+      restore: () => duringExcursion(() => billing.restore()),
+    },
     config: { ...settings.operator, isDashboard: false },
     links,
     network: createNetwork(),

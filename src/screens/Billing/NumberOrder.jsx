@@ -1,0 +1,94 @@
+import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
+import { isPaidPlan } from '@faxwren/domain/pricing.js';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Hero,
+  InnerFrame,
+  QueryState,
+  SettingRow,
+  Text,
+} from '../../components';
+import { useCopy } from '../../hooks/useCopy';
+import { useAccountQuery } from '../../services/Account/accountApi';
+import { useHeldNumbersQuery } from '../../services/Billing/billingApi';
+import { NumberReleaseNotice } from './NumberReleaseNotice';
+import { NumberSearch } from './NumberSearch';
+
+function OwnNumber({ account, onKeep }) {
+  const { t } = useTranslation('billing');
+  const copy = useCopy();
+  const number = formatFaxNumber(account.number);
+  return (
+    <>
+      <Hero>
+        <Text variant="caption" tone="onBrand">
+          {t('number.yours')}
+        </Text>
+        <Text variant="title" tone="onBrand" selectable>
+          {number}
+        </Text>
+        <Button
+          label={t('number.copy')}
+          icon="copy-outline"
+          variant="dark"
+          size="small"
+          className="mt-3 self-start"
+          onPress={() => copy(number)}
+        />
+      </Hero>
+      <NumberReleaseNotice account={account} onKeep={onKeep} />
+      <Card divided>
+        <SettingRow
+          icon="file-tray-outline"
+          title={t('number.receives')}
+          subtitle={t('number.receivesHow')}
+        />
+        <SettingRow
+          icon="paper-plane-outline"
+          title={t('number.sends')}
+          subtitle={t('number.sendsHow')}
+        />
+      </Card>
+    </>
+  );
+}
+
+export function NumberOrder({ navigation }) {
+  const { t } = useTranslation('billing');
+  const accountQuery = useAccountQuery();
+  const ordered = useHeldNumbersQuery().data?.find(({ status }) => status !== 'released');
+  const { data: account } = accountQuery;
+  const openPlans = () => navigation.navigate('Plans', undefined, { pop: true });
+
+  if (account && isPaidPlan(account.plan) && !account.number && !ordered) return <NumberSearch />;
+
+  const withoutNumber = ordered
+    ? {
+        icon: 'hourglass-outline',
+        title: t('number.orderingTitle', { number: formatFaxNumber(ordered.e164) }),
+        message: t('number.orderingMessage'),
+      }
+    : {
+        icon: 'call-outline',
+        title: t('number.needsPlanTitle'),
+        message: t('number.needsPlanMessage'),
+        action: { label: t('number.seePlans'), onPress: openPlans },
+      };
+
+  return (
+    <InnerFrame title={t('number.title')}>
+      <QueryState query={accountQuery}>
+        {() =>
+          account.number ? (
+            <OwnNumber account={account} onKeep={openPlans} />
+          ) : (
+            <EmptyState {...withoutNumber} />
+          )
+        }
+      </QueryState>
+    </InnerFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
+import { isInFlight } from '@faxwren/domain/faxState.js';
+import { useTranslation } from 'react-i18next';
+import { Card, IconBadge, Text, ValueRow } from '../../components';
+import {
+  formatCost,
+  formatDate,
+  formatMoney,
+  formatZonedDateTime,
+  joinDetails,
+} from '../../utils/format';
+import { STATUS_LOOKS } from './statusLooks';
+
+export function StatusCard({ fax }) {
+  const { t } = useTranslation('outbox');
+  return (
+    <Card className="items-center gap-1 py-5">
+      <IconBadge {...STATUS_LOOKS[fax.status]} size={68} />
+      <Text variant="title" level={2} aria-live="polite" className="mt-1">
+        {t(`status.${fax.status}`)}
+      </Text>
+      <Text variant="small" tone="muted" className="w-full text-center">
+        {joinDetails(fax.remoteName, formatFaxNumber(fax.remoteNumber))}
+      </Text>
+    </Card>
+  );
+}
+
+export function FactsCard({ fax }) {
+  const { t } = useTranslation('outbox');
+  const cost = fax.status === 'failed' ? formatMoney(0) : formatCost(fax.transmissions.at(-1));
+  return (
+    <Card className="py-3">
+      <ValueRow
+        label={t(`facts.time.${fax.status}`)}
+        value={formatZonedDateTime(fax.completedAt ?? fax.createdAt)}
+      />
+      <ValueRow label={t('facts.from')} value={formatFaxNumber(fax.localNumber)} />
+      {fax.source !== 'app' && (
+        <ValueRow label={t('facts.source')} value={t(`facts.sources.${fax.source}`)} />
+      )}
+      {fax.coverSheet?.subject ? (
+        <ValueRow label={t('facts.subject')} value={fax.coverSheet.subject} />
+      ) : null}
+      <ValueRow
+        label={t('facts.pages')}
+        value={fax.coverSheet ? t('facts.withCover', { pages: fax.pageCount }) : fax.pageCount}
+      />
+      <ValueRow label={isInFlight(fax) ? t('facts.held') : t('facts.charged')} value={cost} />
+      <ValueRow label={t('facts.keptUntil')} value={formatDate(fax.purgeAt)} />
+    </Card>
+  );
+}

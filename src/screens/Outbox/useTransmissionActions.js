@@ -1,0 +1,124 @@
+import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
+import { canCancel, canRetry, isInFlight, mayHaveArrived } from '@faxwren/domain/faxState.js';
+import { quote } from '@faxwren/domain/pricing.js';
+import { SHARED_REFUSALS } from '@faxwren/domain/refusal.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { toast, useConfirm } from '../../components';
+import { useAccountQuery } from '../../services/Account/accountApi';
+import { useDeleteFaxMutation } from '../../services/Faxes/faxApi';
+import {
+  useCancelFaxMutation,
+  useRetryFaxMutation,
+  useShareReceiptMutation,
+} from '../../services/Outbox/outboxApi';
+import { formatCost } from '../../utils/format';
+
+async function succeeds(request) {
+  const { error } = await request;
+  if (error) toast.error(error.message);
+  return !error;
+}
+
+function useRetry(fax) {
+  const { t } = useTranslation('outbox');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { data: account } = useAccountQuery();
+  const [retryFax, { isLoading }] = useRetryFaxMutation();
+  if (!account || !canRetry(fax)) return null;
+
+  const price = quote(account, fax.pageCount);
+  const words = { cost: formatCost(price), number: formatFaxNumber(fax.remoteNumber) };
+  const question = mayHaveArrived(fax)
+    ? {
+        icon: 'copy-outline',
+        tone: 'warning',
+        title: t('retry.duplicateTitle'),
+        message: t('retry.duplicateMessage', words),
+        confirmLabel: t('retry.anyway'),
+      }
+    : {
+        icon: 'refresh',
+        title: t('retry.title'),
+        message: t('retry.message', words),
+        confirmLabel: t('retry.confirm'),
+      };
+
+  async function onPress() {
+    if (price.missingCents > 0) {
+      toast.error(SHARED_REFUSALS.not_enough_credits.message);
+      navigation.navigate('BuyCredits', { missingCents: price.missingCents });
+    } else if (await confirm(question)) {
+      await succeeds(retryFax({ faxId: fax.id, maxCents: price.cents }));
+    }
+  }
+  return { label: t('retry.action', words), icon: 'refresh', busy: isLoading, onPress };
+}
+
+function useCancel(fax) {
+  const { t } = useTranslation('outbox');
+  const confirm = useConfirm();
+  const [cancelFax, { isLoading }] = useCancelFaxMutation();
+
+  async function onPress() {
+    const question = {
+      title: t('stop.title'),
+      message: t('stop.message'),
+      confirmLabel: t('stop.action'),
+      cancelLabel: t('stop.keep'),
+      destructive: true,
+    };
+    if (await confirm(question)) await succeeds(cancelFax({ faxId: fax.id }));
+  }
+  return canCancel(fax)
+    ? { label: t('stop.action'), icon: 'close-circle-outline', busy: isLoading, onPress }
+    : null;
+}
+
+function useDelete(fax) {
+  const { t } = useTranslation('outbox');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [deleteFax] = useDeleteFaxMutation();
+
+  async function onPress() {
+    const question = {
+      icon: 'trash-outline',
+      title: t('remove.title'),
+      message: t('remove.message'),
+      confirmLabel: t('delete'),
+      destructive: true,
+    };
+    if ((await confirm(question)) && (await succeeds(deleteFax({ faxId: fax.id })))) {
+      toast.success(t('remove.done'));
+      navigation.navigate('Outbox');
+    }
+  }
+  return isInFlight(fax)
+    ? null
+    : { label: t('remove.action'), icon: 'trash-outline', tone: 'danger', onPress };
+}
+
+function useReceipt(fax) {
+  const { t } = useTranslation('outbox');
+  const [shareReceipt, { isLoading }] = useShareReceiptMutation();
+  const onPress = () => succeeds(shareReceipt({ faxId: fax.id, completedAt: fax.completedAt }));
+  return isInFlight(fax)
+    ? null
+    : { label: t('shareReceipt'), icon: 'share-outline', busy: isLoading, onPress };
+}
+
+/** What can be done with a sent fax as it stands, the likeliest first. */
+export function useTransmissionActions(fax) {
+  const { t } = useTranslation('outbox');
+  const navigation = useNavigation();
+  const viewPages = {
+    label: t('viewPages'),
+    icon: 'document-text-outline',
+    onPress: () => navigation.navigate('SentPages', { faxId: fax.id }),
+  };
+  return [useRetry(fax), useReceipt(fax), viewPages, useCancel(fax), useDelete(fax)].filter(
+    Boolean,
+  );
+}
