@@ -1,0 +1,50 @@
+import path from 'node:path';
+import english from '@tesseract.js-data/eng';
+import Tesseract from 'tesseract.js';
+
+const PAGE_TIMEOUT_MS = 60_000;
+
+const wordsOf = (blocks) =>
+  blocks
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words)
+    .map(({ text, confidence, bbox }) => ({
+      text,
+      confidence,
+      left: bbox.x0,
+      top: bbox.y0,
+      right: bbox.x1,
+      bottom: bbox.y1,
+    }));
+
+function timeout(ms) {
+  const signal = AbortSignal.timeout(ms);
+  return new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+}
+
+/** Starts Tesseract in a worker thread, with its model from disk: it never uses the network. */
+export async function startEngine() {
+  const worker = await Tesseract.createWorker(english.code, Tesseract.OEM.LSTM_ONLY, {
+    langPath: path.join(english.langPath, '../4.0.0_best_int'),
+    cacheMethod: 'none',
+    // The call rejects with the same error. Without a handler it would also end the process.
+    errorHandler: () => {},
+  });
+  await worker.setParameters({
+    // Finds the most words on forms and tables. We work out the layout ourselves.
+    tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT,
+    tessedit_do_invert: '0',
+    user_defined_dpi: '200',
+    debug_file: '/dev/null',
+  });
+
+  return {
+    async recognize(png) {
+      const reading = worker.recognize(png, {}, { text: false, blocks: true });
+      const { data } = await Promise.race([reading, timeout(PAGE_TIMEOUT_MS)]);
+      return wordsOf(data.blocks ?? []);
+    },
+    stop: () => worker.terminate(),
+  };
+}

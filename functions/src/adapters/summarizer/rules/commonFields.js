@@ -1,0 +1,104 @@
+import { field, KINDS, NUMBER, prose } from './fieldKinds.js';
+import { listOf } from './text.js';
+import { DATE, MONEY, STREET } from './values.js';
+
+const { address, date, identifier, money, name, period, person, words } = KINDS;
+const dateLine = new RegExp(
+  String.raw`(?<!(?:birth|dob|due).{0,8}\n)^(?:\w+day,? |for |as of )?(${DATE})(?: [\d:]+ ?\w{0,2})?$`,
+  'im',
+);
+
+/** The fields of business papers of any kind. */
+export const COMMON = {
+  date: field(
+    'Date',
+    date,
+    listOf`(invoice|statement|bill|billing|issue|receipt|notice|report|referral|request|letter) date,
+      date (of )?(issued?|invoice|notice|referral|request|report|written|prescribed), (today's )?dated?,
+      (issued|written|prepared|billed|sent|filed)( on)?, (order|transaction|pay|rx|written) date`,
+    dateLine,
+  ),
+  subject: field('Subject', words, listOf`subject|subj, re|regarding`),
+  account: field(
+    'Account number',
+    identifier,
+    listOf`(your |customer |patient )?(account|acct\.?|a/c)${NUMBER}, account|acct, (customer|client)${NUMBER}`,
+  ),
+  reference: field(
+    'Reference',
+    identifier,
+    listOf`(our |your )?(reference|ref\.?|file|confirmation|tracking|escrow|matter)${NUMBER}, (our |your )?(reference|ref)`,
+  ),
+  invoiceNumber: field(
+    'Invoice number',
+    identifier,
+    listOf`(tax )?(invoice|inv\.?)${NUMBER}, (tax )?invoice, (receipt|bill|statement|folio|document|transaction)${NUMBER}`,
+  ),
+  dueDate: field(
+    'Due date',
+    date,
+    listOf`(payment )?due date, date due, (payment |please )?(due|pay)( by| on| before)?`,
+    prose`\b(?:due|payable|pay) (?:on or before|on|by|before) (${DATE})`,
+  ),
+  total: field(
+    'Total',
+    money,
+    listOf`(grand|invoice|order) total, total( amount| charges?| price| cost| paid| this invoice)?,
+      total (current|new) charges, amount( paid)?$`,
+  ),
+  amountDue: field(
+    'Amount due',
+    money,
+    listOf`(total )?(amount|balance|total|payment) (now )?(due|owed|payable), (please )?pay this amount,
+      (amount )?you owe, patient (balance|responsibility), (new|outstanding) balance, please pay`,
+    prose`\b(?:amount due|balance due|balance) (?:is|of) (${MONEY})`,
+  ),
+  billedTo: field(
+    'Billed to',
+    name,
+    listOf`(bill|billed|invoice|invoiced|sold) to, (customer|client|guest|guarantor)( name)?`,
+  ),
+  purchaseOrder: field(
+    'Purchase order',
+    identifier,
+    listOf`(p\.? ?o\.?|purchase order)${NUMBER}, purchase order, order${NUMBER}`,
+  ),
+  terms: field('Terms', words, prose`\b(net ?\d{2}|due (?:up)?on receipt)\b`),
+  period: field(
+    'Period',
+    period,
+    listOf`((service|billing|statement|pay|policy|coverage) )?period`,
+  ),
+  property: field(
+    'Property',
+    address,
+    listOf`(subject )?(property|premises)( address)?`,
+    prose`\b(?:property|premises|apartment|residence)\b[^.]{0,40}?(?:at|known as|address:?) (${STREET})`,
+  ),
+  closingDate: field(
+    'Closing date',
+    date,
+    listOf`(closing|settlement)( date)?, close of escrow`,
+    prose`\bclos(?:ing|e)\b[^.]{0,50}?(${DATE})`,
+  ),
+  buyer: field('Buyer', name, listOf`(buyer|purchaser)s?( name)?`),
+  seller: field('Seller', name, listOf`sellers?( name)?`),
+  borrower: field('Borrower', person, listOf`borrower('s)?( name)?`),
+  loan: field('Loan number', identifier, listOf`loan${NUMBER}`),
+  insured: field(
+    'Insured',
+    name,
+    listOf`(named )?insured('s name| name)?, policy ?holder, (member|subscriber|claimant|applicant)( name)?`,
+  ),
+  policy: field('Policy number', identifier, listOf`policy${NUMBER}`),
+  claim: field('Claim number', identifier, listOf`claim${NUMBER}`),
+  employee: field('Employee', person, listOf`employee('s)?( name)?`),
+  employer: field('Employer', name, listOf`employer('s)?( name)?`),
+  grossPay: field(
+    'Gross pay',
+    money,
+    listOf`gross (pay|earnings|wages), wages. tips. other comp\w*`,
+  ),
+  netPay: field('Net pay', money, listOf`net pay`),
+  balance: field('Balance', money, listOf`(ending|closing|current) balance`),
+};

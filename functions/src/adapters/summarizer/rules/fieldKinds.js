@@ -1,0 +1,60 @@
+import { compileLabel, labelledValues } from './labels.js';
+import { oneLine } from './text.js';
+import * as values from './values.js';
+
+/** How a value is read. A wordy one could be any text, so its label must be plain to see. */
+export const KINDS = {
+  date: { read: values.date },
+  moment: { read: values.moment },
+  period: { read: values.period },
+  // Totals come last, below the lines that they add up.
+  money: { read: values.money, takesLast: true },
+  count: { read: values.count },
+  phone: { read: values.phone },
+  identifier: { read: values.identifier },
+  address: { read: values.address },
+  person: { read: values.person, isWordy: true },
+  name: { read: values.name, isWordy: true },
+  words: { read: values.words, isWordy: true, wraps: true },
+};
+
+/**
+ * A key field. `clues` are the ways to find it, surest first: a string is a label's wording, and a
+ * pattern finds it in running text, as its first group.
+ */
+export function field(label, kind, ...clues) {
+  const finders = clues.flat().map((clue) => {
+    if (clue instanceof RegExp) return (page) => inRunningText(page, clue, kind);
+    const pattern = compileLabel(clue);
+    return (page) => labelledValues(page, pattern, kind).at(kind.takesLast ? -1 : 0);
+  });
+
+  function find(pages) {
+    for (const finder of finders) {
+      const value = pages.map(finder).find(Boolean);
+      if (value) return value;
+    }
+    return undefined;
+  }
+  return { label, find };
+}
+
+function inRunningText(page, pattern, kind) {
+  const text = pattern.multiline ? page.text : oneLine(page.text);
+  const found = text.match(pattern)?.[1];
+  return found && kind.read(oneLine(found));
+}
+
+const patternWith =
+  (flags) =>
+  (...template) =>
+    new RegExp(String.raw(...template), flags);
+
+/** Matches across line ends, in any case. */
+export const prose = patternWith('i');
+/** Matches across line ends, where capitals matter. */
+export const casedProse = patternWith('u');
+/** Sees the line ends, and capitals matter. */
+export const lines = patternWith('mu');
+
+export const NUMBER = String.raw`(?: ?(?:number|num|nbr|no|id|i\.d\.?(?: number)?|#))`;

@@ -1,0 +1,64 @@
+import {
+  MAX_FIELD_LABEL_LENGTH,
+  MAX_FIELD_VALUE_LENGTH,
+  MAX_FIELDS,
+} from '@faxwren/domain/triage.js';
+import { COMMON } from './commonFields.js';
+import { labelledPairs } from './labels.js';
+import { CONTRACT, LEGAL } from './legalFields.js';
+import { MEDICAL } from './medicalFields.js';
+import { anyOf, essenceOf, listOf, sentenceCase, shorten } from './text.js';
+
+const FIELDS = { ...COMMON, ...MEDICAL, ...CONTRACT, ...LEGAL };
+
+/** What someone handling each kind of paper looks for, in the order that the card shows it. */
+const FIELDS_BY_CATEGORY = {
+  referral: listOf`patient, birthDate, reason, priority, diagnosis, referredBy, referredTo, date,
+    appointment, insurance, memberId, authorization, recordNumber`,
+  medical_record: listOf`patient, birthDate, recordNumber, provider, serviceDate, admitted, discharged,
+    date, exam, complaint, diagnosis, impression, accession, memberId, allergies`,
+  prescription: listOf`patient, birthDate, medication, directions, quantity, refills, prescriber, date,
+    rxNumber, pharmacy, diagnosis, memberId, allergies`,
+  invoice: listOf`invoiceNumber, date, dueDate, amountDue, total, billedTo, account, purchaseOrder, terms,
+    period, property, closingDate`,
+  contract: listOf`firstParty, secondParty, effectiveDate, date, endDate, property, price, rent, deposit,
+    closingDate, contractNumber, loan`,
+  legal: listOf`caseNumber, court, agency, plaintiff, defendant, hearing, deadline, timeToRespond, judge,
+    date, subject, amountDue, reference`,
+  other: listOf`date, subject, account, reference, claim, policy, loan, memberId, group, insured, employee,
+    employer, borrower, buyer, seller, birthDate, property, closingDate, period, dueDate, amountDue,
+    total, grossPay, netPay, balance`,
+};
+
+const ENOUGH_FIELDS = 6;
+const CONTACT_LABEL = anyOf`to, from, cc, attn, fax, phone, tel, telephone, e-?mail, web, website, https?,
+  pages?, street, city, state, zip, contact, notes?, notice, by, title, sex, gender`;
+
+/** The known fields of this category that the pages hold, by name. */
+export function findFacts(category, pages) {
+  const isAboutAPatient = pages.some((page) => /^\W*(\d+\W+)?patient/im.test(page.text));
+  const keys = [...(isAboutAPatient ? ['patient'] : []), ...FIELDS_BY_CATEGORY[category]];
+  const found = keys.map((key) => [key, FIELDS[key].find(pages)]);
+  return Object.fromEntries(found.filter(([, value]) => value));
+}
+
+const withoutRepeats = (fields) =>
+  fields.filter(({ label, value }, at) =>
+    fields
+      .slice(0, at)
+      .every((earlier) => earlier.label !== label && essenceOf(earlier.value) !== essenceOf(value)),
+  );
+
+/** The facts as the card lists them. A paper of no known kind is topped up with its own labels. */
+export function keyFields(category, facts, pages) {
+  const known = Object.entries(facts).map(([key, value]) => ({ label: FIELDS[key].label, value }));
+  const own = (category === 'other' ? pages.flatMap(labelledPairs) : [])
+    .filter(({ label }) => !CONTACT_LABEL.test(label))
+    .map(({ label, value }) => ({ label: sentenceCase(label), value }));
+  return withoutRepeats([...known, ...own])
+    .slice(0, Math.min(Math.max(known.length, ENOUGH_FIELDS), MAX_FIELDS))
+    .map(({ label, value }) => ({
+      label: shorten(label, MAX_FIELD_LABEL_LENGTH),
+      value: shorten(value, MAX_FIELD_VALUE_LENGTH),
+    }));
+}

@@ -1,0 +1,154 @@
+import { casedProse, field, KINDS, lines, NUMBER, prose } from './fieldKinds.js';
+import { listOf } from './text.js';
+import { CREDENTIALS, DATE, PERSON } from './values.js';
+
+const { count, date, identifier, moment, name, person, words } = KINDS;
+const CLINICIAN = '(physician|provider|doctor|clinician|practitioner|dentist|md)';
+const STRENGTH = String.raw`\d[\d.,/-]* ?(?:mg|MG|mcg|MCG|g|mL|ml|ML|units?|IU|mEq|%)(?![a-z]|/d[lL])`;
+const namedClinician = lines`^(?:.*(?: by|:) )?(${PERSON}?${CREDENTIALS})`;
+
+export const MEDICAL = {
+  patient: field(
+    'Patient',
+    person,
+    listOf`(patient|pt\.?)('?s)? (full |legal )?name, name of patient, patient|pt,
+      (member|client|resident)( name)?, (full )?name`,
+    casedProse`\b(?:RE|Re|Regarding|Subject): (?:[\w ]*[Rr]eferral(?: for| of|:| -)? |[Pp]atient:? )?(${PERSON}),? \(?(?:DOB|D\.O\.B|[Dd]ate of [Bb]irth|born)`,
+    casedProse`\b(?:referring|refer|seeing|see|evaluate|saw|[Pp]atient,?) (?:(?:my|our|your) patient,? )?(?!Dr)(${PERSON})`,
+    listOf`for, re`,
+  ),
+  birthDate: field(
+    'Date of birth',
+    date,
+    listOf`(patient('s)? )?(date of birth|d\.?[o0]\.?b|birth ?date|born)`,
+    prose`\b(?:d\.?o\.?b|date of birth|born(?: on)?)\W{1,3}(${DATE})`,
+  ),
+  recordNumber: field(
+    'Record number',
+    identifier,
+    listOf`(patient )?mrn${NUMBER}?, (medical record|med\.? rec\.?|mr|record|chart)${NUMBER}, (patient|pt\.?)${NUMBER}`,
+    prose`\bmrn\W{1,3}(\S+)`,
+  ),
+  provider: field(
+    'Provider',
+    person,
+    listOf`(attending|ordering|treating|rendering|requesting)( ${CLINICIAN})?, ${CLINICIAN}('s)?( name)?,
+      (ordered|seen|(electronically )?signed|dictated|read) by, pathologist|radiologist|surgeon|author`,
+    namedClinician,
+  ),
+  serviceDate: field(
+    'Date of service',
+    date,
+    listOf`date of (service|visit|exam|examination|study|procedure|surgery|encounter|collection),
+      (service|visit|exam|study|procedure|encounter|collection) date, dos, (date )?(collected|performed)( on)?`,
+  ),
+  admitted: field(
+    'Admitted',
+    date,
+    listOf`(date )?admitted( on)?, (admission|admit) date, date of admission`,
+  ),
+  discharged: field(
+    'Discharged',
+    date,
+    listOf`(date )?discharged( on)?, discharge date, date of discharge`,
+  ),
+  exam: field(
+    'Exam',
+    words,
+    listOf`(exam|study|procedure|operation)( type| performed| name)?(?= ?:), tests? (ordered|requested), specimen(?= ?:)`,
+  ),
+  accession: field('Accession number', identifier, listOf`accession${NUMBER}?, specimen${NUMBER}`),
+  complaint: field(
+    'Reason for visit',
+    words,
+    listOf`chief complaint, reason for (visit|admission|exam), (clinical )?indications?`,
+  ),
+  diagnosis: field(
+    'Diagnosis',
+    words,
+    listOf`(final|discharge|primary|principal)( pathologic)? diagnos[ie]s, (\w+ )?diagnos[ie]s( codes?| ?/ ?icd.?10)?, dx, icd.?10( codes?)?`,
+  ),
+  impression: field(
+    'Impression',
+    words,
+    listOf`impressions?, conclusions?, interpretation, assessment( (and|&) plan)?`,
+  ),
+  allergies: field('Allergies', words, listOf`(drug |known )?allergies`),
+  insurance: field(
+    'Insurance',
+    name,
+    listOf`(primary )?insurance( plan| carrier| company| name| provider)?, insurer|payer|payor|health plan`,
+  ),
+  memberId: field(
+    'Member ID',
+    identifier,
+    listOf`(member|subscriber|insured('?s)?|insurance|medicare|medicaid)${NUMBER}+, policy${NUMBER}`,
+  ),
+  group: field('Group number', identifier, listOf`group${NUMBER}`),
+  authorization: field(
+    'Authorization',
+    identifier,
+    listOf`(prior )?(authorization|auth\.?)${NUMBER}?, referral${NUMBER}`,
+  ),
+
+  referredBy: field(
+    'Referred by',
+    name,
+    listOf`(referring|requesting) ${CLINICIAN}('s)?( name)?, referred by|referral from|referrer, pcp|primary care ${CLINICIAN}`,
+    casedProse`(?:Sincerely|[Rr]egards|truly|Respectfully),? (${PERSON}?${CREDENTIALS})`,
+  ),
+  referredTo: field(
+    'Referred to',
+    name,
+    listOf`(referred|refer|referring|referral) to( ${CLINICIAN})?, (consulting|receiving) ${CLINICIAN}, specialist|consultant, specialty( requested)?`,
+  ),
+  reason: field(
+    'Reason',
+    words,
+    listOf`reasons? for (the )?(referral|consult|consultation|request), referral reason, reason, clinical question,
+      services? requested|requested services?`,
+    prose`\b(?:referring|refer|referred|seeing|see|evaluate)\b.{0,110}? for (.{8,200})`,
+  ),
+  // A form prints every choice beside its box, so a priority counts only where it stands alone.
+  priority: field(
+    'Priority',
+    words,
+    prose`(?<!(?:routine|non|not).{0,40})\b(?:(?:priority|urgency)\W{1,3}|(?=urgent referral))(urgent|stat|emergent|asap)\b(?!.{0,40}routine)`,
+    prose`\b(?:priority|urgency)\W{1,3}(routine)\b(?!.{0,40}(?:urgent|stat\b))`,
+  ),
+  appointment: field('Appointment', moment, listOf`(appointment|appt\.?)( date)?`),
+
+  medication: field(
+    'Medication',
+    words,
+    listOf`(medication|drug|medicine)( name| requested| prescribed)?( (and|&|/) strength)?, (prescribed|requested) (medication|drug)`,
+    lines`^(?:R[xX]\W* |\d[.)] )?(\p{Lu}[\p{L}/-]{3,}(?: [\p{L}()/-]+){0,3} ${STRENGTH}.*)`,
+  ),
+  directions: field(
+    'Directions',
+    words,
+    listOf`sig|directions( for use)?, (dosage|dosing|patient)? ?instructions`,
+    lines`^((?:Take|Apply|Inject|Inhale|Instill|Use|TAKE) (?:\d|one|two|a |to |ONE).*)`,
+  ),
+  quantity: field(
+    'Quantity',
+    count,
+    listOf`(quantity|qty)( prescribed)?, dispense|disp`,
+    prose`\b(?:qty|quantity|disp(?:ense)?)\W{1,4}(\d.{0,12})`,
+  ),
+  refills: field(
+    'Refills',
+    count,
+    listOf`(number of |authorized )?refills?( authorized| remaining| allowed)?`,
+    prose`\brefills?\W{1,3}(\d+|none)\b`,
+    prose`\b(\d+) refills?\b`,
+  ),
+  prescriber: field(
+    'Prescriber',
+    person,
+    listOf`prescriber('s)?( name)?, prescribing ${CLINICIAN}, (prescribed|written|(electronically )?signed) by, ${CLINICIAN}( name)?`,
+    namedClinician,
+  ),
+  rxNumber: field('Rx number', identifier, listOf`(rx|prescription)${NUMBER}`),
+  pharmacy: field('Pharmacy', name, listOf`pharmacy( name)?(?= ?:)`),
+};

@@ -1,0 +1,96 @@
+import { isNextLine, sharesRow } from '../ocr/layout.js';
+import { casedProse, field, KINDS, lines } from './fieldKinds.js';
+import { anyOf, essenceOf, listOf, wordCount } from './text.js';
+import { bodySize, headlinesOf } from './title.js';
+import { CREDENTIALS, name as readName, PERSON, STREET } from './values.js';
+
+const LETTERHEAD_DEPTH = 0.2;
+const CONVINCING_SCORE = 2;
+
+const ORGANIZATION = anyOf`inc, llc, llp, pllc, ltd, corp, corporation, company, co\., p\.c\., group, associates,
+  partners, hospital, clinic, center, centre, health, healthcare, medicine, practice, physicians, pharmacy, drugs?,
+  laborator(y|ies), labs?, diagnostics, imaging, \w+ology, pediatrics, orthop\w+, dental, dentistry, therapy, care,
+  bank, banking, credit union, insurance, mutual, financial, mortgage, title, escrow, realty, properties, management,
+  law, attorneys, court, department, agency, administration, bureau, office of, county, city of, university, college,
+  school, institute, association, foundation, services?, solutions, systems, supply, supplies, industries,
+  consulting, construction, electric, energy, utilities, hotel, inn, market, store`;
+const NOT_A_NAME = anyOf`fax, facsimile, confidential, urgent, draft, sample, example, test, welcome, attention,
+  important, thank, please, dear, original, paid, approved, your?, our, this, rx`;
+const RECIPIENT_LABEL =
+  /^(((bill|billed|ship|sold|deliver|refer|referred) )?to|attn|attention|customer|client)\b:?$/i;
+const CONTACT_DETAILS = new RegExp(
+  String.raw`${STREET}|p\.?o\.? box|\b[a-z]{2},? \d{5}\b|\d{3}\W{1,2}\d{3}\W\d{4}|www\.`,
+  'i',
+);
+const QUALIFIED = new RegExp(CREDENTIALS);
+
+const namedSender = field('From', KINDS.name, listOf`from|sender|sent by`);
+const payee = field(
+  'Payee',
+  KINDS.name,
+  listOf`(bill |billed )?from|vendor|supplier, (make )?(all )?(checks? )?payable to|(please )?remit( payment)? to`,
+  casedProse`payable to:? ((?:\p{Lu}[\p{L}&'-]* ?){1,6})`,
+);
+const signer = field(
+  'Signer',
+  KINDS.name,
+  lines`^(?:Sincerely|(?:\w+ )?[Rr]egards|Respectfully|(?:Very truly y|Y)ours)[\w ]*,?\s+(?:/s/ )?(${PERSON}.*)`,
+);
+
+/** "Mercy Hospital" above "of Dover" is one name. */
+function withSecondLine(headline, below) {
+  const continues =
+    /^(of|and|&|for) /i.test(below?.text) || / (of|and|&|for)$/i.test(headline.text);
+  return below && continues ? `${headline.text} ${below.text}` : headline.text;
+}
+
+/** The name at the head of a page: large, like an organization's, and above an address. */
+function letterhead(page, title) {
+  const body = bodySize(page);
+  const firstTop = page.phrases[0]?.top;
+  const isAddressee = (headline) =>
+    page.phrases.some(
+      (label) =>
+        RECIPIENT_LABEL.test(label.text) &&
+        (isNextLine(label, headline) || (sharesRow(label, headline) && label.left < headline.left)),
+    );
+
+  const candidates = headlinesOf(page).flatMap((headline) => {
+    const depth = (headline.top - firstTop) / page.height;
+    const below = page.phrases.find((phrase) => isNextLine(headline.last, phrase));
+    const name = readName(withSecondLine(headline, below));
+    if (!name || depth > LETTERHEAD_DEPTH || headline.confidence < 60) return [];
+    const isTitle = title && essenceOf(headline.text).includes(essenceOf(title.text));
+    const isDetail =
+      headline.text.includes(':') || CONTACT_DETAILS.test(headline.text.slice(0, name.length + 7));
+    if (isTitle || isDetail || NOT_A_NAME.test(name) || isAddressee(headline)) return [];
+
+    const isKnownForm = wordCount(name) > 1 && (ORGANIZATION.test(name) || QUALIFIED.test(name));
+    const score =
+      Math.min(headline.size / body, 1.8) +
+      (isKnownForm ? 1.6 : 0) +
+      (CONTACT_DETAILS.test(below?.text) ? 0.9 : 0) -
+      4 * depth;
+    return { name, score };
+  });
+  const [best] = candidates.sort((a, b) => b.score - a.score);
+  return best?.score >= CONVINCING_SCORE ? best.name : undefined;
+}
+
+/** Who sent a fax: as its cover says, else by its letterhead, else whoever wrote or signed it. */
+export function findSender({ cover, pages, title, facts, stationName }) {
+  return (
+    (cover && (letterhead(cover) ?? namedSender.find([cover]))) ??
+    letterhead(pages[0], title) ??
+    namedSender.find(pages) ??
+    payee.find(pages) ??
+    facts.referredBy ??
+    facts.prescriber ??
+    facts.provider ??
+    facts.court ??
+    facts.agency ??
+    signer.find(pages) ??
+    stationName ??
+    null
+  );
+}
