@@ -36,11 +36,11 @@ export function ViewerControls({ page, pageCount, zoom, onZoom }) {
   );
 }
 
-export function ViewerFailure({ onRetry }) {
+export function ViewerFailure({ error, onRetry }) {
   const { t } = useTranslation('send');
   return (
     <Card className="m-4">
-      <ErrorState title={t('viewer.failed')} onRetry={onRetry} />
+      <ErrorState title={t('viewer.failed')} error={error} onRetry={onRetry} />
     </Card>
   );
 }

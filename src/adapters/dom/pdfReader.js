@@ -1,0 +1,40 @@
+import { drawPage, loadPdf } from './pdfPages';
+
+function isBlank(canvas) {
+  const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return data.every((value) => value === 255);
+}
+
+/** Counts and draws the pages of draft PDFs. It keeps the last one open: make one call at a time. */
+export function createPdfReader({ readFile, worker }) {
+  let current = null;
+
+  async function open(path) {
+    if (current?.path !== path) {
+      const bytes = await readFile(path);
+      current?.task.destroy();
+      current = { path, task: loadPdf(bytes, worker) };
+    }
+    return current.task.promise;
+  }
+
+  return {
+    async inspect(path) {
+      try {
+        const pdf = await open(path);
+        const { info } = await pdf.getMetadata();
+        return { pageCount: pdf.numPages, hasXfa: info.IsXFAPresent };
+      } catch (error) {
+        if (error.name === 'PasswordException') return { needsPassword: true };
+        throw error;
+      }
+    },
+
+    /** Null for a page that comes out blank, as one does whose font or image pdf.js lacks. */
+    async picture(path, { pageIndex, width }) {
+      const pdf = await open(path);
+      const canvas = await drawPage(await pdf.getPage(pageIndex + 1), { width });
+      return isBlank(canvas) ? null : canvas.toDataURL('image/jpeg', 0.85);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useRef } from 'react';
+import { Image, View } from 'react-native';
+import { Icon, Spinner } from '../../components';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePagePictureQuery } from '../../services/Send/picturesApi';
+
+export const LETTER_ASPECT = 8.5 / 11;
+
+const THUMBNAIL_WIDTH = 260;
+const LARGE_WIDTH = 900;
+
+function usePicture({ source, pageIndex, corners }, width) {
+  const isOnline = useIsOnline();
+  const { currentData, isError, refetch } = usePagePictureQuery(
+    source && width ? { source, pageIndex, corners, width } : skipToken,
+  );
+  const wasOnline = useRef(isOnline);
+  useEffect(() => {
+    if (isError && isOnline && !wasOnline.current) refetch();
+    wasOnline.current = isOnline;
+  }, [isError, isOnline, refetch]);
+  return { uri: currentData, isError };
+}
+
+/** A draft page as the user has turned and cropped it, fitted to a box of this `aspect`. */
+export function PagePicture({ page, aspect = LETTER_ASPECT, isLarge = false, className = '' }) {
+  const thumbnail = usePicture(page, THUMBNAIL_WIDTH);
+  const large = usePicture(page, isLarge && LARGE_WIDTH);
+  const uri = large.uri ?? thumbnail.uri;
+  const stretch = page.rotation % 180 ? aspect : 1;
+
+  return (
+    <View
+      aria-hidden
+      className={`w-full items-center justify-center overflow-hidden ${className}`}
+      style={{ aspectRatio: aspect }}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          resizeMode="contain"
+          resizeMethod="resize"
+          style={{
+            position: 'absolute',
+            width: `${100 / stretch}%`,
+            height: `${100 * stretch}%`,
+            transform: [{ rotate: `${page.rotation}deg` }],
+          }}
+        />
+      ) : null}
+      {!uri && thumbnail.isError && <Icon name="document-outline" tone="outline" />}
+      {!uri && !thumbnail.isError && <Spinner tone="outline" />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useDispatch } from 'react-redux';
+import { Text, useColumn } from '../../../components';
+import { pageMoved } from '../../../features/Draft';
+import { AddTile, PageTile } from './PageTile';
+
+const ADD_TILE = { id: 'add' };
+const ROOMY_WINDOW = 600;
+
+export function PageGrid({ pages, onEnlarge, onDelete, onAdd }) {
+  const { t } = useTranslation('send');
+  const dispatch = useDispatch();
+  const column = useColumn();
+  const isRoomy = useWindowDimensions().width >= ROOMY_WINDOW;
+  const scrollRef = useAnimatedRef();
+  const tiles = useMemo(() => [...pages, ADD_TILE], [pages]);
+  const coverCount = pages[0].isCover ? 1 : 0;
+
+  // In a browser, letting go of a dragged page also clicks it.
+  const isDragging = useRef(false);
+  const enlarge = useCallback((id) => !isDragging.current && onEnlarge(id), [onEnlarge]);
+
+  const renderTile = useCallback(
+    ({ item, index }) =>
+      item === ADD_TILE ? (
+        <AddTile onPress={onAdd} />
+      ) : (
+        <PageTile page={item} number={index + 1} onEnlarge={enlarge} onDelete={onDelete} />
+      ),
+    [enlarge, onAdd, onDelete],
+  );
+
+  return (
+    <Animated.ScrollView ref={scrollRef}>
+      <View className={`select-none gap-3 pt-4 ${column}`}>
+        <Text variant="small" tone="muted">
+          {t('order.hint')}
+        </Text>
+        <Sortable.Grid
+          customHandle
+          columns={isRoomy ? 5 : 3}
+          columnGap={12}
+          rowGap={4}
+          data={tiles}
+          renderItem={renderTile}
+          scrollableRef={scrollRef}
+          inactiveItemOpacity={0.8}
+          onDragStart={() => (isDragging.current = true)}
+          onDragEnd={({ key, toIndex }) =>
+            dispatch(pageMoved({ id: key, to: toIndex - coverCount }))
+          }
+          onActiveItemDropped={() => (isDragging.current = false)}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
