@@ -19,7 +19,7 @@ const OWNER_READS = [
 ];
 const SERVER_ONLY = [
   ...['apiKeys', 'vaults', 'signInTallies', 'webhooks', 'auditEvents', 'dataKeys', 'jobs'],
-  ...['uploads', 'aCollectionNobodyDeclared'],
+  ...['uploads', 'toolGrants', 'oauthStates', 'rateLimits', 'aCollectionNobodyDeclared'],
 ];
 
 const at = new Date('2027-01-07T12:00:00Z');

@@ -3,7 +3,7 @@ import { Refusal } from '@faxwren/domain/refusal.js';
 import { SIGN_IN_PROVIDERS } from '@faxwren/domain/session.js';
 import { createAccount } from '../accounts/create.js';
 import { openSession } from '../accounts/sessions.js';
-import { grantSignUpTicket } from '../accounts/signInTickets.js';
+import { grantSignUpTicket, spendTicket } from '../accounts/signInTickets.js';
 import { asRefusal } from './http.js';
 
 /** The event's type ends in the sign-in method: "…/user.beforeSignIn:password". */
@@ -28,6 +28,7 @@ export const beforeCreate = hook('beforeCreate', async (ctx, { data: user }, pro
 
 export const beforeSignIn = hook('beforeSignIn', async (ctx, event, provider) => {
   const { uid, email = null, providerData } = event.data;
+  if (provider === 'password') await spendTicket(ctx, email);
 
   const appleSub = providerData.find(({ providerId }) => providerId === 'apple.com')?.uid;
   await createAccount(ctx, { uid, email, appleSub });
