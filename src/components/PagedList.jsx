@@ -26,7 +26,7 @@ function ListEnd({ list }) {
  * The rows of `usePagedList` as one card, with pull to refresh and the loading, empty and error
  * states. It does its own scrolling, so its frame takes `scroll={false}`.
  */
-export function PagedList({ list, renderRow, header, empty }) {
+export function PagedList({ list, renderRow, header, empty, gutters = true }) {
   const { colors } = useTheme();
   const column = useColumn();
   const [isRefreshing, setRefreshing] = useState(false);
@@ -50,7 +50,7 @@ export function PagedList({ list, renderRow, header, empty }) {
           {renderRow(item)}
         </View>
       )}
-      contentContainerClassName={`py-4 ${column}`}
+      contentContainerClassName={`py-4 ${gutters ? column : ''}`}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header ? <View className="gap-2 pb-2">{header}</View> : null}
       ListEmptyComponent={list.items && !list.error ? empty : null}

@@ -22,7 +22,10 @@ const VARIABLES = { light: variablesOf(palettes.light), dark: variablesOf(palett
 export function ThemeScope({ scheme, children }) {
   return (
     <SchemeContext value={scheme}>
-      <View className="flex-1" style={VARIABLES[scheme]}>
+      <View
+        className={`flex-1 ${scheme === 'dark' ? 'web:[color-scheme:dark]' : ''}`}
+        style={VARIABLES[scheme]}
+      >
         {children}
       </View>
     </SchemeContext>

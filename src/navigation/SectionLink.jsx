@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../components';
-import { useUnreadCount } from '../services/Inbox/useUnreadCount';
+import { formatUnreadCount, useUnreadCount } from '../services/Inbox/useUnreadCount';
 import { routeNamed } from './routes';
-
-const MOST_UNREAD_SHOWN = 99;
 
 /** A real link in a browser, so that it can also be opened in a new tab. */
 export function SectionLink({ section, isCurrent, onOpen, ...props }) {
@@ -32,7 +30,7 @@ export function UnreadBadge({ onBrand = false, className = '' }) {
   return (
     <View
       role="img"
-      aria-label={t('unread', { count })}
+      aria-label={t('unread', { count: formatUnreadCount(count) })}
       className={`min-w-[18px] items-center rounded-full px-1 ${onBrand ? 'bg-onBrand' : 'bg-brand'} ${className}`}
     >
       <Text
@@ -41,7 +39,7 @@ export function UnreadBadge({ onBrand = false, className = '' }) {
         tone={onBrand ? 'brand' : 'onBrand'}
         maxFontSizeMultiplier={1.2}
       >
-        {count > MOST_UNREAD_SHOWN ? `${MOST_UNREAD_SHOWN}+` : count}
+        {formatUnreadCount(count)}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { appearanceSlice, restoreAppearance } from '../features/Appearance/appearanceSlice';
 import { connectionSlice, watchConnection } from '../features/Connection/connectionSlice';
 import { addDraftListeners, draftReducer } from '../features/Draft';
@@ -8,14 +8,13 @@ import { addSessionListeners } from '../features/Session/sessionListeners';
 import { sessionSlice } from '../features/Session/sessionSlice';
 import { watchSession } from '../features/Session/sessionThunks';
 import { api } from '../services/api';
-import { createListeners } from './listeners';
 
 const reducer = combineSlices(api, appearanceSlice, connectionSlice, linkSlice, sessionSlice, {
   draft: draftReducer,
 });
 
 export function createStore(ports) {
-  const listeners = createListeners(ports);
+  const listeners = createListenerMiddleware({ extra: ports });
   [addSessionListeners, addPushListeners, addDraftListeners].forEach((add) =>
     add(listeners.startListening),
   );

@@ -2,6 +2,7 @@ export const links = {
   async open(url) {
     window.open(url, '_blank', 'noopener');
   },
+  leaveFor: (url) => window.location.assign(url),
   /** A page can't open the browser's settings. */
   openSettings: null,
   /** In a browser the navigator reads the address bar itself. */

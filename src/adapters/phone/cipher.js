@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 
@@ -27,7 +28,9 @@ export function createCipher() {
     async open(sealed, binding) {
       key ??= await loadKey();
       try {
-        const bytes = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, {
+        // Android's `fromCombined` takes only bytes.
+        const parts = AESSealedData.fromCombined(toByteArray(sealed));
+        const bytes = await aesDecryptAsync(parts, key, {
           additionalData: utf8(binding),
         });
         return new TextDecoder().decode(bytes);

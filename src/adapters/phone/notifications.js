@@ -13,6 +13,15 @@ function dataOf({ content, trigger }) {
   return { ...trigger?.payload, ...trigger?.remoteMessage?.data, ...content.data };
 }
 
+/** The server names this channel in each push, and Android prompts only once one exists. */
+async function ensureChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('faxes', {
+    name: t('notificationChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export function createNotifications() {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -27,17 +36,12 @@ export function createNotifications() {
     permission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
-      // Android shows its prompt only once a channel exists.
-      if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync('faxes', {
-          name: t('notificationChannel'),
-          importance: Notifications.AndroidImportance.HIGH,
-        });
-      }
+      await ensureChannel();
       return toPermission(await duringExcursion(() => Notifications.requestPermissionsAsync()));
     },
 
     async register() {
+      await ensureChannel();
       const { data, type } = await Notifications.getDevicePushTokenAsync();
       return { token: data, platform: type };
     },

@@ -1,24 +1,31 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { duringExcursion } from '../excursions';
 
-export function createSharing() {
-  const folder = new Directory(Paths.cache, 'shared');
-  const removeCopies = () => folder.exists && folder.delete();
+// Android answers when its chooser closes, which can be before the chosen app has read the file.
+const ANDROID_READING_MS = 60_000;
 
-  // A copy outlives its share sheet only if the app was closed meanwhile.
-  removeCopies();
+const remove = (folder) => folder.exists && folder.delete();
+
+export function createSharing() {
+  const copies = new Directory(Paths.cache, 'shared');
+  // A copy is left behind only if the app was closed while sharing.
+  remove(copies);
 
   return {
     async share({ bytes, name, mimeType }) {
-      folder.create({ idempotent: true });
+      const folder = new Directory(copies, randomUUID());
+      folder.create({ intermediates: true });
       try {
-        const copy = new File(folder, name.replace(/[^\w.()-]+/g, '-'));
-        copy.create({ overwrite: true });
+        const copy = new File(folder, name.replace(/[^\w.-]+/g, '-'));
+        copy.create();
         copy.write(bytes);
         await duringExcursion(() => shareAsync(copy.uri, { mimeType }));
       } finally {
-        removeCopies();
+        if (Platform.OS === 'android') setTimeout(() => remove(folder), ANDROID_READING_MS);
+        else remove(folder);
       }
     },
   };

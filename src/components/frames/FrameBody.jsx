@@ -38,6 +38,7 @@ export function FrameBody({ scroll = true, scrollRef, aboveTabBar = false, foote
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           style={{ flexGrow }}
           contentContainerClassName={`grow gap-3 py-4 ${column}`}
           keyboardShouldPersistTaps="handled"

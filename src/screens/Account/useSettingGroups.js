@@ -3,15 +3,18 @@ import { isPaidPlan } from '@faxwren/domain/pricing.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectAppearance } from '../../features/Appearance/appearanceSlice';
-import { formatDate, formatRetention } from '../../utils/format';
+import { selectIsVaultOn } from '../../features/Session/sessionSlice';
+import { useApiKeysQuery } from '../../services/Developer/apiKeysApi';
+import { useConnectionCount } from '../../services/Integrations/useConnectionCount';
+import { formatDate, formatRetention, joinDetails } from '../../utils/format';
 
 /** The Account screen's rows, by card. Each names the screen that it opens. */
 export function useSettingGroups(account) {
   const { t } = useTranslation('account');
   const appearance = useSelector(selectAppearance);
-  const isVaultOn = false;
-  const connections = undefined;
-  const activeKeys = undefined;
+  const isVaultOn = useSelector(selectIsVaultOn);
+  const { connected, broken } = useConnectionCount();
+  const activeKeys = useApiKeysQuery().data?.keys.filter(({ revokedAt }) => !revokedAt);
 
   const row = (screen, icon, subtitle) => ({
     screen,
@@ -22,6 +25,10 @@ export function useSettingGroups(account) {
   const counted = (screen, icon, count) =>
     row(screen, icon, count && t(`rows.${screen}.count`, { count }));
   const noNumber = isPaidPlan(account.plan) && t('rows.NumberOrder.choose');
+  const tools = joinDetails(
+    connected && t('rows.Integrations.count', { count: connected }),
+    broken && t('rows.Integrations.broken', { count: broken }),
+  );
   const hipaaRows = [
     row('AuditLog', 'list-outline'),
     row(
@@ -39,7 +46,7 @@ export function useSettingGroups(account) {
         account.number ? formatFaxNumber(account.number) : noNumber,
       ),
       counted('EmailToFax', 'mail-outline', account.registeredEmails.length),
-      counted('Integrations', 'git-network-outline', connections?.length),
+      row('Integrations', 'git-network-outline', tools),
       counted('Developer', 'key-outline', activeKeys?.length),
     ],
     safety: [

@@ -12,8 +12,10 @@ import {
   Notice,
   SkeletonList,
 } from '../../components';
+import { usePorts } from '../../context/PortsContext';
 import { useFaxQuery, useFaxViewQuery } from '../../services/Faxes/faxApi';
 import { useAttemptsQuery } from '../../services/Outbox/outboxApi';
+import { PushSheet } from '../Integrations/PushSheet';
 import { Timeline } from './Timeline';
 import { FactsCard, StatusCard } from './TransmissionCards';
 import { useTransmissionActions } from './useTransmissionActions';
@@ -21,7 +23,14 @@ import { useTransmissionActions } from './useTransmissionActions';
 function TransmissionDetail({ fax, attempts }) {
   const { t } = useTranslation('outbox');
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const [isPushOpen, setPushOpen] = useState(false);
+  const { config } = usePorts();
   const [main, second, ...others] = useTransmissionActions(fax);
+  const pushToTool = config.isDashboard && {
+    title: t('integrations:sheet.title'),
+    icon: 'git-network-outline',
+    onPress: () => setPushOpen(true),
+  };
   const menu = {
     icon: 'ellipsis-horizontal',
     label: t('more'),
@@ -53,13 +62,17 @@ function TransmissionDetail({ fax, attempts }) {
         visible={isMenuOpen}
         title={t('more')}
         onClose={() => setMenuOpen(false)}
-        actions={others.map(({ label, icon, tone, onPress }) => ({
-          title: label,
-          icon,
-          tone,
-          onPress,
-        }))}
+        actions={[
+          pushToTool,
+          ...others.map(({ label, icon, tone, onPress }) => ({
+            title: label,
+            icon,
+            tone,
+            onPress,
+          })),
+        ]}
       />
+      {isPushOpen && <PushSheet faxId={fax.id} visible onClose={() => setPushOpen(false)} />}
     </InnerFrame>
   );
 }

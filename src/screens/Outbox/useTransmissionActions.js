@@ -13,12 +13,7 @@ import {
   useShareReceiptMutation,
 } from '../../services/Outbox/outboxApi';
 import { formatCost } from '../../utils/format';
-
-async function succeeds(request) {
-  const { error } = await request;
-  if (error) toast.error(error.message);
-  return !error;
-}
+import { succeeds } from '../../utils/succeeds';
 
 function useRetry(fax) {
   const { t } = useTranslation('outbox');
