@@ -54,6 +54,7 @@ export function createStandIn(vendor, { clock }) {
   const bearerOf = ({ headers }) => headers.authorization?.replace('Bearer ', '');
 
   vendor.addRoutes(router, {
+    clock,
     step,
     page,
     readMultipart,

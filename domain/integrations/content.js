@@ -22,16 +22,23 @@ const SAMPLE = {
   },
 };
 
-const formatTime = (at, timeZone) =>
-  at.toLocaleString('en-US', {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-    timeZone: timeZone ?? 'UTC',
-  });
+const TIME_FORMAT = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+};
+
+function formatTime(at, timeZone) {
+  try {
+    return at.toLocaleString('en-US', { ...TIME_FORMAT, timeZone: timeZone ?? 'UTC' });
+  } catch {
+    // The zone comes from the user's device, and may be one that we don't know.
+    return at.toLocaleString('en-US', { ...TIME_FORMAT, timeZone: 'UTC' });
+  }
+}
 
 const categoryName = (id) => id.replace('_', ' ').replace(/^./, (first) => first.toUpperCase());
 const clean = (text) => inertText(text ?? '');

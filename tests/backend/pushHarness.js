@@ -40,5 +40,13 @@ export async function createPushBackend() {
     };
   }
 
-  return { ...t, tools: rig.tools, requests: rig.requests, close: rig.close, office };
+  function clearTools() {
+    rig.requests.length = 0;
+    for (const tool of Object.values(rig.tools)) {
+      tool.mend();
+      tool.records.length = 0;
+    }
+  }
+
+  return { ...t, clearTools, tools: rig.tools, requests: rig.requests, close: rig.close, office };
 }

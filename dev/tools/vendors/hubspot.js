@@ -1,6 +1,7 @@
 import { CONTACTS, contactsMatching, nameOf, PEOPLE } from './office.js';
 
 const OBJECTS = '/crm/objects/2026-09';
+const SEARCH_LAG_MS = 150_000;
 
 const error = (status, category, more) => [
   status,
@@ -24,7 +25,7 @@ export default {
 
   addRoutes(
     router,
-    { step, reply, page, signedIn, revoke, records, addRecord, recordById, readMultipart },
+    { clock, step, reply, page, signedIn, revoke, records, addRecord, recordById, readMultipart },
   ) {
     const uploads = [];
     const paged = (items, cursor) => {
@@ -62,7 +63,8 @@ export default {
     router.post(
       `${OBJECTS}/:objects/search`,
       reply(({ body }) => {
-        const found = records.filter((record) =>
+        const indexed = records.filter(({ at }) => clock.now() - at > SEARCH_LAG_MS);
+        const found = indexed.filter((record) =>
           record.body.properties[body.properties[0]]?.includes(body.query),
         );
         return paged(found.map(asObject), body.after);

@@ -23,6 +23,8 @@ import { onTriaged, resumePushes } from './resuming.js';
 import { deleteRule, pauseRule, saveRule } from './rules.js';
 
 const call = (run, shape = {}) => ({ input: z.object(shape), run });
+// Like an API key, a connection is a new way out for faxes.
+const confirmedCall = (run, shape) => ({ ...call(run, shape), access: 'confirmed' });
 
 const urlTool = z.enum(TOOL_IDS.filter((tool) => TOOLS[tool].byUrl));
 const oauthTool = z.enum(TOOL_IDS.filter((tool) => !TOOLS[tool].byUrl));
@@ -33,13 +35,13 @@ const destination = destinationSchema.default({});
 export default {
   calls: {
     listAvailableTools: call(availableTools),
-    startConnection: call(startConnection, {
+    startConnection: confirmedCall(startConnection, {
       tool: oauthTool,
       region: region.nullish(),
       connectionId: id.nullish(),
     }),
     finishConnection: call(finishConnection, { code: token, state: token, browserKey: token }),
-    connectByUrl: call(connectByUrl, {
+    connectByUrl: confirmedCall(connectByUrl, {
       ...webhookFormSchema.shape,
       tool: urlTool,
       connectionId: id.nullish(),

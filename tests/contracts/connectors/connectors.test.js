@@ -54,10 +54,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
       await office.draftRule(full.rule, { events: ['failed'], record: TOOLS[id].records.at(-1) }),
     );
   });
-  beforeEach(() => {
-    tool.mend();
-    tool.records.length = 0;
-  });
+  beforeEach(() => t.clearTools());
 
   test('writes a received fax once, with all that the rule shares', async () => {
     await office.receive();
