@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Checkbox, useConfirm } from '../../../components';
+import { useStateToolBaaMutation } from '../../../services/Integrations/connectionsApi';
+import { formatDate } from '../../../utils/format';
+import { succeeds } from '../../../utils/succeeds';
+import { aboutTool } from '../wording';
+
+export function BaaStatement({ connection }) {
+  const { t } = useTranslation('integrations');
+  const confirm = useConfirm();
+  const [stateBaa, { isLoading }] = useStateToolBaaMutation();
+  const { id, baaStatedAt } = connection;
+
+  async function change(held) {
+    const verb = held ? 'state' : 'withdraw';
+    const question = {
+      icon: 'shield-checkmark-outline',
+      title: t(`baa.${verb}Title`),
+      message: t(`baa.${verb}Message`, aboutTool(connection)),
+      confirmLabel: t(`baa.${verb}`),
+    };
+    if (await confirm(question)) await succeeds(stateBaa({ connectionId: id, held }));
+  }
+
+  return (
+    <Checkbox
+      label={t('baa.label', aboutTool(connection))}
+      hint={baaStatedAt ? t('baa.stated', { date: formatDate(baaStatedAt) }) : t('baa.needed')}
+      value={Boolean(baaStatedAt)}
+      disabled={isLoading}
+      onChange={change}
+    />
+  );
+}
