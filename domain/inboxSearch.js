@@ -1,5 +1,6 @@
-export const MIN_TERM_LENGTH = 2;
+const MIN_TERM_LENGTH = 2;
 const MAX_TERM_LENGTH = 12;
+const MAX_TERMS = 8;
 
 /** Accents, case and the punctuation inside a word or a figure never decide a match. */
 const fold = (text) =>
@@ -14,18 +15,22 @@ const wordsOf = (text) =>
 const beginningsOf = (letters) =>
   letters.map((_, at) => letters.slice(0, at + 1).join('')).slice(MIN_TERM_LENGTH - 1);
 
-/** All that finds a fax: the start of any word of its sender or summary, any run of its number. */
+/**
+ * All that finds a fax: the start of any word of its sender or summary, and any run of its number.
+ * It is a map, because a Firestore query can ask for several keys but only one array element.
+ */
 export function searchTermsOf({ remoteNumber, senderName, summary }) {
   const [digits = []] = wordsOf(remoteNumber ?? '');
   const numberEndings = digits.map((_, at) => digits.slice(at));
   const words = wordsOf(`${senderName ?? ''} ${summary ?? ''}`);
-  return [...new Set([...numberEndings, ...words].flatMap(beginningsOf))];
+  const terms = [...numberEndings, ...words].flatMap(beginningsOf);
+  return Object.fromEntries(terms.map((term) => [term, true]));
 }
 
-/** The terms that a fax must all have to match what was typed, longest and so rarest first. */
+/** The terms that a fax must all have to match what was typed. */
 export function parseSearch(typed) {
   const terms = wordsOf(typed)
     .filter((letters) => letters.length >= MIN_TERM_LENGTH)
     .map((letters) => letters.join(''));
-  return [...new Set(terms)].sort((a, b) => b.length - a.length);
+  return [...new Set(terms)].slice(0, MAX_TERMS);
 }

@@ -8,6 +8,7 @@ import { planNotices } from '../jobs/notices.js';
 import { holderAt } from '../numbers/holders.js';
 import { normalizeInbound } from '../rendering/index.js';
 import { failTriage, startTriage } from '../triage/results.js';
+import { receivedFaxId } from './receivedFax.js';
 
 const STORE_RETRY_SECONDS = 30;
 
@@ -53,7 +54,7 @@ async function fileFax(ctx, tx, { faxId, userId, arrival, pageCount, damaged }) 
 
 async function keepFor(ctx, job, userId) {
   const arrival = job.data;
-  const faxId = derivedId('received', arrival.ref);
+  const faxId = receivedFaxId(arrival);
   const received = await ctx.carrier.fetchInbound({ ref: arrival.ref });
   const { document, pageCount, damaged } = await normalizeInbound(received);
   // What we can't read is kept as it came, since the carrier's copy is about to go.

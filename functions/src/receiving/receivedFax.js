@@ -1,6 +1,13 @@
 import { Refusal } from '@faxwren/domain/refusal.js';
+import { derivedId } from '../core/ids.js';
 import { faxRef } from '../core/refs.js';
 import { ownFax } from '../faxes/access.js';
+
+const LAST_MILLISECOND = 2 ** 48 - 1;
+
+/** Later faxes get lower ids. A search can't order by date, so it relies on Firestore's id order. */
+export const receivedFaxId = ({ ref, receivedAt }) =>
+  (LAST_MILLISECOND - receivedAt.getTime()).toString(16) + derivedId('received', ref).slice(0, 20);
 
 /** Runs `change(tx, fax)` on one of the caller's received faxes. */
 export async function changeReceivedFax(ctx, caller, faxId, change) {

@@ -1,0 +1,73 @@
+import { format } from 'date-fns/format';
+import { startDraftFrom } from '../../features/Draft';
+import { AppError } from '../../utils/errors';
+import { api } from '../api';
+import { callable, liveDoc, liveList, portCall } from '../endpoints';
+
+/** The one query behind the list, its filters and its search. */
+export const inboxQuery = ({ category, isUnread, terms = [], limit }, uid) => ({
+  collection: 'faxes',
+  where: [
+    ['userId', '==', uid],
+    ['direction', '==', 'in'],
+    ...(category ? [['category', '==', category]] : []),
+    ...(isUnread ? [['readAt', '==', null]] : []),
+    ...terms.map((term) => [`searchTerms.${term}`, '==', true]),
+  ],
+  // Ordering a search would need an index for each word. Received faxes' ids run newest first.
+  orderBy: terms.length > 0 ? [] : [['createdAt', 'desc']],
+  limit,
+});
+
+const savedListKey = (uid) => `inbox:${uid}`;
+
+async function downloadPdf(backend, fax) {
+  return {
+    bytes: await backend.getBytes(`/faxes/${fax.id}/file?purpose=download`),
+    name: `fax-${format(fax.createdAt, 'yyyy-MM-dd-HHmm')}.pdf`,
+  };
+}
+
+export const {
+  useInboxQuery,
+  useTriageQuery,
+  useSavedInboxQuery,
+  useSaveInboxMutation,
+  useMarkUnreadMutation,
+  useSummarizeAgainMutation,
+  useCorrectCategoryMutation,
+  useShareFaxMutation,
+  useForwardFaxMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    inbox: build.query(liveList(inboxQuery)),
+    triage: build.query(liveDoc(({ faxId }) => `aiResults/${faxId}`)),
+    savedInbox: build.query({
+      ...portCall(async ({ privateStorage }, _, { uid }) =>
+        JSON.parse((await privateStorage.getItem(savedListKey(uid))) ?? '[]'),
+      ),
+      keepUnusedDataFor: 0,
+    }),
+    saveInbox: build.mutation(
+      portCall(({ privateStorage }, faxes, { uid }) => {
+        const rows = faxes.map(({ searchTerms, ...row }) => row);
+        return privateStorage.setItem(savedListKey(uid), JSON.stringify(rows));
+      }),
+    ),
+    markUnread: build.mutation(callable('markUnread')),
+    summarizeAgain: build.mutation(callable('summarizeAgain')),
+    correctCategory: build.mutation(callable('correctCategory')),
+    shareFax: build.mutation(
+      portCall(async ({ backend, sharing }, fax) =>
+        sharing.share({ ...(await downloadPdf(backend, fax)), mimeType: 'application/pdf' }),
+      ),
+    ),
+    forwardFax: build.mutation(
+      portCall(async ({ backend }, fax, { dispatch }) =>
+        dispatch(startDraftFrom(await downloadPdf(backend, fax)))
+          .unwrap()
+          .catch(({ code, message }) => Promise.reject(new AppError(code, message))),
+      ),
+    ),
+  }),
+});
