@@ -64,3 +64,21 @@ export function project({ a, b, c, d, e, f, g, h }, u, v) {
   const w = g * u + h * v + 1;
   return { x: (a * u + b * v + c) / w, y: (d * u + e * v + f) / w };
 }
+
+/** The share of two convex quads' joint area that both cover (intersection over union). */
+export function overlap(quad, other) {
+  const shared = areaOf(sidesOf(other).reduce(clipToRightOf, quad));
+  return shared / (areaOf(quad) + areaOf(other) - shared);
+}
+
+function clipToRightOf(polygon, [from, to]) {
+  const kept = [];
+  polygon.forEach((point, index) => {
+    const next = polygon[(index + 1) % polygon.length];
+    const depth = turn(from, to, point);
+    const nextDepth = turn(from, to, next);
+    if (depth >= 0) kept.push(point);
+    if (depth * nextDepth < 0) kept.push(between(point, next, depth / (depth - nextDepth)));
+  });
+  return kept;
+}
