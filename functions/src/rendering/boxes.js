@@ -14,6 +14,9 @@ function combine(a, b, near, far) {
 /** Boxes that lie apart give a negative width or height: the gap between them. */
 export const intersection = (a, b) => combine(a, b, Math.max, Math.min);
 
+export const turned = ({ width, height }, degrees) =>
+  degrees % 180 ? { width: height, height: width } : { width, height };
+
 export const isSameSize = (a, b) => a.width === b.width && a.height === b.height;
 
 function touches(a, b) {

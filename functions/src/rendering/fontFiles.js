@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 // Every font comes from a package, so that a page is the same on any machine.
@@ -28,4 +27,4 @@ export const FONTS = {
   everything: '@fontsource/unifontex/files/unifontex-latin-400-normal.woff',
 };
 
-export const readFont = (file) => readFileSync(resolve(file));
+export const pathOfFont = (file) => resolve(file);

@@ -1,3 +1,5 @@
+import { turned } from './boxes.js';
+
 export const FAX_WIDTH = 1728;
 export const FAX_DPI = { x: 204, y: 196 };
 export const HEADER_ROWS = 56;
@@ -31,9 +33,6 @@ function placeFaxPage({ dots, width, height }, rotation) {
   return { rows, box: { left: 0, top: 0, width: FAX_WIDTH, height: rows, rotation } };
 }
 
-const turned = ({ width, height }, degrees) =>
-  degrees % 180 ? { width: height, height: width } : { width, height };
-
 /**
  * Where a page goes on its sheet, below the header band. Gives the `rows` there and the page's
  * `box` in dots. `page.isSized` says that its width and height are inches and not only a shape.
@@ -49,7 +48,9 @@ export function placePage(page, userRotation = 0) {
 
   const wanted = page.isSized ? lengthOfPaper(size) : lengthForPicture(size);
   const room = Math.min(Math.max(wanted, LETTER.length), MAX_LENGTH) - HEADER_INCHES;
-  const scale = Math.min(WIDTH_INCHES / size.width, room / size.height);
+  // A small page keeps its true size, unless it holds more detail than that would show.
+  const largest = page.isSized ? Math.max(1, (page.dpi ?? 0) / FAX_DPI.x) : Infinity;
+  const scale = Math.min(largest, WIDTH_INCHES / size.width, room / size.height);
   const rows = Math.round(room * FAX_DPI.y);
   const width = Math.max(1, Math.round(size.width * scale * FAX_DPI.x));
   const height = Math.min(rows, Math.max(1, Math.round(size.height * scale * FAX_DPI.y)));

@@ -1,15 +1,23 @@
 import { WHITE } from '../canvas.js';
+import { measureBlocks } from './blocks.js';
 import { boundsOf, close, dilate, erode, percentile } from './grid.js';
 import { findPanels } from './panels.js';
 import { IMAGE_CONTRAST } from './threshold.js';
 import { brighter, darker, TILE } from './tiles.js';
 
 const WHITE_ENOUGH = 250;
+const UNLIT = 64;
 const MAX_GAIN = 4;
-// Light that changes by more than this share across three tiles is the edge of a shadow.
-const STEEP = 0.08;
+// As shares of the paper's tone.
+const DARKEST_SHADING = 0.55;
+const PALEST_UNDER_LIGHT_TEXT = 0.7;
+
+const STRIP = { width: 32, height: 16 };
 const REACH = 15;
 const REACH_STEP = 3;
+
+/** Cameras sharpen, which draws fringes around ink that are up to a third brighter than the paper. */
+const withoutFringe = (tone) => (3 * tone) >> 2;
 
 /** The paper's tone at one dot. A stroke has paper on both sides; a shadow's edge has it on one. */
 function paperAt(data, stride, at) {
@@ -30,54 +38,91 @@ function paperAt(data, stride, at) {
 }
 
 /**
- * For each tile under a printed fill, the tone of the paper around the fill. A shadow or a desk
- * reaches in from the edge of the picture; a fill lies within it, or has light text on it.
+ * For each tile of a fill that must outlive the whitening, the tone of the paper around it. A shadow
+ * or a desk reaches in from the picture's edge; a fill lies within it, or has light text on it.
  */
 function paperUnderFills(tiles, area, inPhotograph) {
   const frame = boundsOf([area.tiles[0], area.tiles.at(-1)], tiles.across);
-  const touchesFrame = ({ left, right, top, bottom }) =>
-    Math.min(left - frame.left, frame.right - right, top - frame.top, frame.bottom - bottom) <= 1;
-  const papers = new Uint8Array(tiles.count);
+  const isWithin = ({ left, right, top, bottom }) =>
+    Math.min(left - frame.left, frame.right - right, top - frame.top, frame.bottom - bottom) > 1;
 
+  function paperAround({ body, lit, tone, bounds, isFlat, isSunken, hasDarkText, hasLightText }) {
+    if (tone < UNLIT && !hasDarkText && body.length > 0.9 * area.tiles.length) return WHITE;
+    if (!isSunken && !isFlat) return 0;
+    const paper = percentile(lit, (tile) => tiles.brightest[tile], 0.7);
+    const isKept = hasLightText
+      ? isFlat || tone < PALEST_UNDER_LIGHT_TEXT * paper
+      : isWithin(bounds) && !hasDarkText && (isFlat || tone < DARKEST_SHADING * paper);
+    return isKept ? paper : 0;
+  }
+
+  const papers = new Uint8Array(tiles.count);
   for (const panel of findPanels(tiles, inPhotograph)) {
-    const { body, lit, tone, bounds, hasLightText, hasDarkText, isSunken } = panel;
-    const isUnlit = tone < 64 && !hasDarkText && body.length > 0.9 * area.tiles.length;
-    const isEnclosed = isSunken && !hasDarkText && lit.length > 0 && !touchesFrame(bounds);
-    if (!isUnlit && !isEnclosed && !(hasLightText && isSunken)) continue;
-    const paper = isUnlit ? WHITE : percentile(lit, (tile) => tiles.brightest[tile], 0.7);
-    for (const tile of body) papers[tile] = paper;
-    for (const tile of lit) papers[tile] = brighter(tiles.brightest[tile], (paper + tone) >> 1);
+    const paper = paperAround(panel);
+    if (paper === 0) continue;
+    for (const tile of panel.body) papers[tile] = paper;
+    const middle = (paper + panel.tone) >> 1;
+    for (const tile of panel.lit) papers[tile] = brighter(tiles.brightest[tile], middle);
   }
   return papers;
 }
 
+/** Shaded table rows are as thin as a bold stroke, but paler and at least three strips long. */
+function measureShading(canvas, box) {
+  const strips = measureBlocks(canvas, box, STRIP);
+  const paper = dilate(strips, 2).values;
+  const withNeighbours = (pick) => (tone, at, tones) =>
+    pick(tones[Math.max(0, at - 1)], tone, tones[Math.min(tones.length - 1, at + 1)]);
+  const values = strips.values
+    .map(withNeighbours(Math.max))
+    .map((tone, at) => (tone < DARKEST_SHADING * paper[at] ? WHITE : tone))
+    .map(withNeighbours(Math.min));
+  return erode({ ...strips, values }, 1);
+}
+
 const lift = (tone, paper, gain) => WHITE - darker(WHITE, (brighter(0, paper - tone) * gain) >> 8);
 
-/** Turns the paper in a scan or photo white, whatever its colour and however it was lit. */
-export function evenOutLight(tiles, area, inPhotograph) {
-  const { data, stride } = tiles.canvas;
-  const paper = close(area, 2);
-  const [dimmest, brightest] = [erode(paper, 1).values, dilate(paper, 1).values];
-  const underFills = paperUnderFills(tiles, area, inPhotograph);
-  const noise = percentile(area.tiles, (tile) => tiles.contrast(tile), 0.3);
-  const maxGain = Math.min(MAX_GAIN, IMAGE_CONTRAST / noise);
-  const gains = Int32Array.from(
-    { length: 256 },
-    (_, tone) => 256 * Math.min(WHITE / tone, maxGain),
-  );
-  const original = data.slice();
+function liftTile({ data, stride }, start, paper, gain) {
+  for (let y = 0, row = start; y < TILE; y++, row += stride) {
+    for (let at = row; at < row + TILE; at++) data[at] = lift(data[at], paper, gain);
+  }
+}
 
-  for (let cell = 0; cell < area.tiles.length; cell++) {
-    const tile = area.tiles[cell];
-    if (inPhotograph[tile] || dimmest[cell] - noise >= WHITE_ENOUGH) continue;
-    const isSteep =
-      !underFills[tile] && brightest[cell] - dimmest[cell] > STEEP * brightest[cell] + 2;
-    const level = underFills[tile] || dimmest[cell];
-    for (let y = 0, start = tiles.start(tile); y < TILE; y++, start += stride) {
-      for (let at = start; at < start + TILE; at++) {
-        const tone = isSteep ? brighter(level, paperAt(original, stride, at)) : level;
-        data[at] = lift(original[at], tone - (noise >> 1), gains[tone]);
-      }
+function liftAcrossEdge({ data, stride }, original, start, dimSide, gains) {
+  for (let y = 0, row = start; y < TILE; y++, row += stride) {
+    for (let at = row; at < row + TILE; at++) {
+      const paper = brighter(dimSide, withoutFringe(paperAt(original, stride, at)));
+      data[at] = lift(original[at], paper, gains[paper]);
     }
   }
+}
+
+/** Turns the paper in a scan or photo white, whatever its colour and however it was lit. */
+export function evenOutLight(tiles, box, inPhotograph) {
+  const { canvas } = tiles;
+  const area = tiles.under(box);
+  const inkless = close(area, 2);
+  const [dimmest, brightest] = [erode(inkless, 1).values, dilate(inkless, 1).values];
+  const shading = measureShading(canvas, box);
+  const underFills = paperUnderFills(tiles, area, inPhotograph);
+
+  // Brightening a dim photo must not lift its grain to the contrast of ink.
+  const grain = percentile(area.tiles, (tile) => tiles.contrast(tile), 0.3);
+  const maxGain = Math.min(MAX_GAIN, (1.5 * IMAGE_CONTRAST) / grain);
+  const gainFor = (_, paper) => 256 * Math.min(WHITE / paper, Math.max(1, maxGain));
+  const gains = Int32Array.from({ length: 256 }, gainFor);
+  const original = canvas.data.slice();
+
+  area.tiles.forEach((tile, cell) => {
+    const shade = shading.values[shading.cellAt(tiles.left(tile), tiles.top(tile))];
+    const paper = underFills[tile] || darker(dimmest[cell], shade);
+    if (inPhotograph[tile] || paper >= WHITE_ENOUGH) return;
+    if (tiles.darkest(tile) > paper - (IMAGE_CONTRAST << 7) / gains[paper])
+      return tiles.whiten(tile);
+
+    const isAtEdge = !underFills[tile] && withoutFringe(brightest[cell]) > paper;
+    if (isAtEdge) liftAcrossEdge(canvas, original, tiles.start(tile), paper, gains);
+    else liftTile(canvas, tiles.start(tile), paper, gains[paper]);
+    tiles.measureAgain(tile);
+  });
 }

@@ -74,6 +74,8 @@ function describe(tiles, grown, reachedFrom) {
     ...grown,
     lit,
     tone,
+    isFlat: countOf(body, (tile) => tiles.contrast(tile) <= 1) > body.length / 4,
+    inkShare: darkMarks / body.length,
     bounds: boundsOf(body, across),
     hasDarkText: darkMarks > body.length / 2 || body.some((it) => isInside(it) && tiles.hasInk(it)),
     hasLightText: lightMarks >= MIN_TILES && lightMarks > darkMarks,
@@ -84,7 +86,7 @@ function describe(tiles, grown, reachedFrom) {
  * The fills on a page: shading, coloured bars, thick strokes. Each has
  * - `body`, the tiles in which nothing is lighter than the fill, and their `bounds` and `tone`
  * - `rim`, the lighter tiles next to those, and `lit`, all tiles where it meets something lighter
- * - `isSunken`, when nearly all around it is lighter
+ * - `isFlat`, when it is free of noise, and `isSunken`, when nearly all around it is lighter
  * - `hasDarkText`, and `hasLightText` when most of what is written on it is light
  */
 export function findPanels(tiles, inPhotograph) {

@@ -1,51 +1,83 @@
-import { boundsOf, close, countOf, dilate, erode, groupsOf } from './grid.js';
+import { boundsOf, close, countOf, dilate, groupsOf } from './grid.js';
 
-const BEND = 5;
-const BEND_SPAN = 2;
-const MIN_CORE_TILES = 30;
-const MIN_TEXT_TILES = 300;
-const MIN_TEXT_SHARE = 0.03;
+const BEND = 12;
+const TWIN = 2;
+const MIN_TEXT_BLOCKS = 8;
+const PATCH_RADIUS = 2;
+const MIN_PATCH_BLOCKS = 9;
+const UNIQUE_SHARE = 0.45;
 
-/** Marks where the tone bends. With its text wiped out, paper is flat or slopes evenly. */
-function bendsIn(grid) {
-  const { across, down, values } = grid;
-  const bends = new Uint8Array(values.length);
-  const bend = (at, step) => Math.abs(2 * values[at] - values[at - step] - values[at + step]);
-  for (let row = BEND_SPAN; row < down - BEND_SPAN; row++) {
-    for (let at = row * across + BEND_SPAN; at < (row + 1) * across - BEND_SPAN; at++) {
-      if (bend(at, BEND_SPAN) + bend(at, BEND_SPAN * across) > BEND) bends[at] = 255;
+/** Text is a dark minority on an even ground. */
+function hasText({ dark, median, light, values }, cell) {
+  const depth = median[cell] - dark[cell];
+  return depth > Math.max(16, 0.15 * values[cell], 1.8 * (light[cell] - median[cell]));
+}
+
+/**
+ * Paper is flat or slopes evenly, and anything else is `bent`. Along the edge of a fill or a shadow
+ * each block still has a neighbour of its own tone; in a photograph most are `unique`.
+ */
+function compareNeighbours({ across, down, values }) {
+  const [bent, unique] = [new Uint8Array(values.length), new Uint8Array(values.length)];
+  for (let row = 0, cell = 0; row < down; row++) {
+    for (let column = 0; column < across; column++, cell++) {
+      const tone = values[cell];
+      const left = column > 0 ? values[cell - 1] - tone : tone - values[cell + 1];
+      const right = column + 1 < across ? values[cell + 1] - tone : -left;
+      const above = row > 0 ? values[cell - across] - tone : tone - values[cell + across];
+      const below = row + 1 < down ? values[cell + across] - tone : -above;
+      if (Math.abs(left + right) + Math.abs(above + below) <= BEND) continue;
+      const nearest = Math.min(Math.abs(left), Math.abs(right), Math.abs(above), Math.abs(below));
+      bent[cell] = 1;
+      unique[cell] = nearest > TWIN ? 1 : 0;
     }
   }
-  return { ...grid, values: bends };
+  return { bent, unique };
+}
+
+function isAmidUnique({ across, down }, unique, cell) {
+  const span = (middle, count) => {
+    const first = Math.max(0, Math.min(middle - PATCH_RADIUS, count - 2 * PATCH_RADIUS - 1));
+    return [first, Math.min(count, first + 2 * PATCH_RADIUS + 1)];
+  };
+  const [left, right] = span(cell % across, across);
+  const [top, bottom] = span(Math.floor(cell / across), down);
+  let found = 0;
+  for (let row = top; row < bottom; row++) {
+    for (let column = left; column < right; column++) found += unique[row * across + column];
+  }
+  return found >= UNIQUE_SHARE * (right - left) * (bottom - top);
 }
 
 function surrounds(outer, inner) {
   const [x, y] = [(inner.left + inner.right) / 2, (inner.top + inner.bottom) / 2];
-  const isLarger =
-    (outer.right - outer.left) * (outer.bottom - outer.top) >=
-    0.9 * (inner.right - inner.left) * (inner.bottom - inner.top);
-  return isLarger && outer.left < x && x < outer.right && outer.top < y && y < outer.bottom;
+  const size = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
+  const holdsMiddle = outer.left < x && x < outer.right && outer.top < y && y < outer.bottom;
+  return holdsMiddle && size(outer) >= size(inner);
 }
 
-/** The photographs within an image, each as a list of tiles. Paper, and the desk around it, aren't. */
-export function findPhotographs(tiles, area) {
-  const bends = bendsIn(close(area, 1));
-  // The edge of a fill or a shadow bends along a line. Only a photograph bends over a whole patch.
-  const cores = erode(dilate(bends, 1), 6).values;
-  const isPhotograph = (cells) => countOf(cells, (cell) => cores[cell]) >= MIN_CORE_TILES;
-  if (!cores.includes(255)) return [];
+/** Numbers the blocks of each photograph in an image from 1. Paper, and the desk around it, get 0. */
+export function findPhotographs(blocks) {
+  const numbers = new Uint16Array(blocks.values.length);
+  if (numbers.length < MIN_PATCH_BLOCKS || Math.min(blocks.across, blocks.down) < 2) return numbers;
+  const { bent, unique } = compareNeighbours(blocks);
 
-  const sheets = groupsOf(area, (cell) => !bends.values[cell]).filter((cells) => {
-    const text = countOf(cells, (cell) => tiles.hasInk(area.tiles[cell]));
-    return text >= Math.max(MIN_TEXT_TILES, MIN_TEXT_SHARE * cells.length);
-  });
-  const onSheet = new Uint8Array(area.tiles.length);
-  for (const cells of sheets) for (const cell of cells) onSheet[cell] = 255;
-  const paper = close({ ...area, values: onSheet }, 3).values;
-  const sheetBounds = sheets.map((cells) => boundsOf(cells, area.across));
-  const isDesk = (cells) => sheetBounds.some((it) => surrounds(boundsOf(cells, area.across), it));
+  const nearBend = dilate({ ...blocks, values: bent }, 1).values;
+  const isWritten = (cell) => !nearBend[cell] && hasText(blocks, cell);
+  const written = groupsOf(blocks, (cell) => !bent[cell])
+    .filter((cells) => countOf(cells, isWritten) >= MIN_TEXT_BLOCKS)
+    .flat();
+  const onPaper = new Uint8Array(numbers.length);
+  for (const cell of written) onPaper[cell] = 1;
+  const paper = close({ ...blocks, values: onPaper }, 1).values;
 
-  return groupsOf(area, (cell) => !paper[cell])
+  const isPhotograph = (cells) =>
+    cells.some((it) => unique[it] && isAmidUnique(blocks, unique, it));
+  const isDesk = (cells) =>
+    written.length > 0 &&
+    surrounds(boundsOf(cells, blocks.across), boundsOf(written, blocks.across));
+  groupsOf(blocks, (cell) => !paper[cell])
     .filter((cells) => isPhotograph(cells) && !isDesk(cells))
-    .map((cells) => cells.map((cell) => area.tiles[cell]));
+    .forEach((cells, index) => cells.forEach((cell) => (numbers[cell] = index + 1)));
+  return numbers;
 }

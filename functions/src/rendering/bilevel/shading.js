@@ -6,22 +6,25 @@ import { brighter, TILE } from './tiles.js';
 
 const TOO_DARK_TO_WRITE_ON = 64;
 const DARK = 112;
+const BOLD = 160;
 const TOO_PALE_FOR_LIGHT_TEXT = 205;
 // The step in tone that earns a whitened fill an outline. An empty one is all there is to see.
-const OUTLINE_STEP = { written: 60, empty: 24 };
+const OUTLINE_STEP = { written: 32, empty: 24 };
 const OUTLINE_DOTS = 2;
 
 /** The stroke of a large letter or a marker pen, as against a box or a bar. */
-function isThickStroke({ body, rim, bounds, isSunken }) {
+function isThickStroke({ body, rim, bounds, tone }) {
   const [width, height] = [bounds.right - bounds.left + 1, bounds.bottom - bounds.top + 1];
   const isBox = body.length > 0.9 * width * height && height < 2 * width;
-  return isSunken && !isBox && body.length < 2 * rim.length;
+  const isBoldSpot = tone < BOLD && width <= 12;
+  return (!isBox || isBoldSpot) && body.length < 2 * rim.length;
 }
 
 function staysBlack(panel) {
   if (panel.tone < TOO_DARK_TO_WRITE_ON) return true;
   if (panel.hasLightText) return panel.tone < TOO_PALE_FOR_LIGHT_TEXT;
-  return !panel.hasDarkText && (panel.tone < DARK || isThickStroke(panel));
+  if (panel.hasDarkText) return panel.tone < BOLD && panel.inkShare < 0.4 && isThickStroke(panel);
+  return panel.tone < DARK || isThickStroke(panel);
 }
 
 function lowerGround(grounds, { across, brightest, count }, { body }) {
@@ -47,7 +50,7 @@ function paintWhere(bitmap, tiles, tile, isBlack, holds) {
 }
 
 /** Keeps the shape of a whitened fill, and of any light marks on it. */
-function outline(bitmap, tiles, { lit, tone, hasDarkText }) {
+function outline(bitmap, tiles, { rim, lit, tone, hasDarkText }) {
   const { data, stride } = tiles.canvas;
   const light = tone + OUTLINE_STEP[hasDarkText ? 'written' : 'empty'];
   const brightestPair = (at, step) => brighter(data[at - step], data[at + step]);
@@ -57,12 +60,15 @@ function outline(bitmap, tiles, { lit, tone, hasDarkText }) {
     brighter(brightestPair(at, OUTLINE_DOTS), brightestPair(at, OUTLINE_DOTS * stride)) >= light;
 
   const edges = new Set();
-  for (const tile of lit) {
+  for (const tile of rim.concat(lit)) {
     if (tiles.brightest[tile] < light) continue;
     edges.add(tile);
     for (let side = 0; side < 4; side++) edges.add(tiles.beside(tile, side));
   }
-  for (const tile of edges) paintWhere(bitmap, tiles, tile, true, isEdge);
+  for (const tile of edges) {
+    const wouldCrossText = hasDarkText && tiles.darkest(tile) < tone / 2;
+    if (!wouldCrossText) paintWhere(bitmap, tiles, tile, true, isEdge);
+  }
 }
 
 /** Dark marks would vanish in a blackened fill, so they turn white. */
@@ -76,17 +82,19 @@ function reverseDarkText(bitmap, tiles, { body }) {
 }
 
 /** Makes each fill all white or all black, whichever keeps what is written on it readable. */
-export function separateInk(tiles, inImage, inPhotograph) {
+export function separateInk(tiles, { inImage, inPhotograph, isEvened }) {
+  // Once the light is evened out, a noisy patch that is still dark can only be ink.
+  const panels = findPanels(tiles, inPhotograph).filter((it) => it.isFlat || !isEvened[it.body[0]]);
+  const whitened = new Set(panels.filter((panel) => !staysBlack(panel)));
+
   const grounds = new Uint8Array(tiles.count);
   for (let tile = 0; tile < tiles.count; tile++) grounds[tile] = inPhotograph[tile] ? 0 : WHITE;
-  const [blackened, whitened] = [[], []];
-  for (const panel of findPanels(tiles, inPhotograph))
-    (staysBlack(panel) ? blackened : whitened).push(panel);
-
   for (const panel of whitened) lowerGround(grounds, tiles, panel);
   const bitmap = threshold(tiles.canvas, grounds, inImage);
-  for (const panel of whitened)
-    outline(bitmap, tiles, { ...panel, lit: panel.lit.concat(panel.rim) });
-  for (const panel of blackened) if (panel.hasDarkText) reverseDarkText(bitmap, tiles, panel);
+
+  for (const panel of panels.filter((it) => it.isFlat || !inImage[it.body[0]])) {
+    if (whitened.has(panel)) outline(bitmap, tiles, panel);
+    else if (panel.hasDarkText) reverseDarkText(bitmap, tiles, panel);
+  }
   return bitmap;
 }

@@ -1,6 +1,7 @@
 import { WHITE } from '../canvas.js';
 
 export const TILE = 8;
+export const FOUR_WHITE_DOTS = -1;
 
 const UNMEASURED = -1;
 
@@ -39,6 +40,19 @@ export class Tiles {
       this.darkTones[tile] = darkestFrom(this.canvas, this.start(tile));
     }
     return this.darkTones[tile];
+  }
+
+  whiten(tile) {
+    const { quads, stride } = this.canvas;
+    for (let y = 0, at = this.start(tile) >> 2; y < TILE; y++, at += stride >> 2) {
+      quads[at] = quads[at + 1] = FOUR_WHITE_DOTS;
+    }
+    this.brightest[tile] = this.darkTones[tile] = WHITE;
+  }
+
+  measureAgain(tile) {
+    this.brightest[tile] = brightestFrom(this.canvas, this.start(tile));
+    this.darkTones[tile] = UNMEASURED;
   }
 
   contrast(tile) {

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import createBidi from 'bidi-js';
 import { create as parseFont } from 'fontkit';
-import { FONTS, readFont } from '../fontFiles.js';
+import { FONTS, pathOfFont } from '../fontFiles.js';
 
 const bidi = createBidi();
 const segmenter = new Intl.Segmenter('en');
@@ -26,7 +27,7 @@ const opened = new Map();
 
 function openFont(file) {
   if (!opened.has(file)) {
-    const bytes = readFont(file);
+    const bytes = readFileSync(pathOfFont(file));
     opened.set(file, { file, bytes, face: parseFont(bytes) });
   }
   return opened.get(file);

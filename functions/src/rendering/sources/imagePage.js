@@ -1,5 +1,6 @@
 import { pageSize, warpPage } from '@faxwren/domain/scan/warp.js';
 import sharp from 'sharp';
+import { turned } from '../boxes.js';
 import { paste } from '../canvas.js';
 
 // Its cache would keep decoded pages, and their memory, after a fax is done.
@@ -17,17 +18,22 @@ export const loadImage = (bytes, options) =>
  * black-and-white image, whose rows are only repeated if it is already as wide as wanted.
  */
 export async function greyPixels(image, { width, height, rotation = 0 }, dots) {
-  const [across, down] = rotation % 180 ? [height, width] : [width, height];
-  const kernel = dots?.width === across && dots.height <= down ? 'nearest' : 'cubic';
+  const size = turned({ width, height }, rotation);
+  const kernel = dots?.width === size.width && dots.height <= size.height ? 'nearest' : 'cubic';
   const data = await image
     .flatten({ background: 'white' })
     .greyscale()
-    .resize(across, down, { fit: 'fill', kernel })
+    .resize({ ...size, fit: 'fill', kernel })
+    .toColourspace('b-w')
     .raw()
     .toBuffer();
-  if (rotation === 0) return { data, width, height };
-  const unturned = fromRaw({ data, width: across, height: down });
-  return { data: await unturned.rotate(rotation).greyscale().raw().toBuffer(), width, height };
+  return rotatePixels({ data, ...size }, rotation);
+}
+
+export async function rotatePixels(pixels, rotation) {
+  if (rotation === 0) return pixels;
+  const data = await fromRaw(pixels).rotate(rotation).greyscale().raw().toBuffer();
+  return { data, ...turned(pixels, rotation) };
 }
 
 /** The sheet between four corners of a photo, straightened. */
@@ -37,7 +43,7 @@ function croppedPage(photo, read, corners) {
     ...sheet,
     isPaper: true,
     async draw(canvas, box) {
-      const width = box.rotation % 180 ? box.height : box.width;
+      const { width } = turned(box, box.rotation);
       // The warp samples points, so detail much finer than the fax would come through as noise.
       const scale = Math.min(1, (1.5 * width) / sheet.width);
       const size = {
@@ -61,6 +67,7 @@ export function imagePage({ read, pixels, inches, isBilevel = false }) {
   return {
     ...(inches ?? pixels),
     isSized: Boolean(inches),
+    dpi: inches && pixels.width / inches.width,
     isPaper: isBilevel,
     dots,
     crop: (corners) => croppedPage(pixels, read, corners),

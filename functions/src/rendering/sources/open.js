@@ -1,21 +1,14 @@
+import { formatOf } from '@faxwren/domain/fileFormat.js';
 import { refusal } from '@faxwren/domain/refusal.js';
-import { isTiff } from '../format/tiffDirectories.js';
 import { noSuchPage } from '../limits.js';
 import { openHeic, openPicture, openTiff } from './images.js';
 import { openPdf } from './pdf.js';
 
-const HEAD_BYTES = 1024;
-const HEIC = /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s;
-// JPEG, PNG, GIF, WebP and AVIF. Nothing else reaches sharp, which would also take an SVG.
-const PICTURE = /^(\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|.{4}ftypavif)/s;
-
 function openerFor(bytes) {
-  const head = bytes.toString('latin1', 0, HEAD_BYTES);
-  if (isTiff(bytes)) return openTiff;
-  if (PICTURE.test(head)) return openPicture;
-  if (HEIC.test(head)) return openHeic;
-  if (head.includes('%PDF-')) return openPdf;
-  throw refusal('unsupported_file');
+  const format = formatOf(bytes);
+  // Only a known format reaches sharp, which would also take an SVG.
+  if (!format) throw refusal('unsupported_file');
+  return { pdf: openPdf, tiff: openTiff, heic: openHeic }[format] ?? openPicture;
 }
 
 /**
@@ -25,8 +18,9 @@ function openerFor(bytes) {
  * `withPage(index, use)` lends a page, which has:
  * - `width` and `height`, upright; in inches when `isSized`
  * - `dots`, its own size, when it is one black-and-white image
- * - `isCaptured`, when a camera or a scanner made it, and `isPaper`, when it is a sheet
- * - `draw(canvas, box)` in grey, `picture(size)` as a PNG, and for photos `crop(corners)`
+ * - `dpi` when it is sized and mostly one image, and `isPaper` when it is unsized but surely a sheet
+ * - `draw(canvas, box)`, which gives the boxes that it filled from grey or colour images
+ * - `picture(size)` as a PNG, and for images `crop(corners)`
  */
 export async function openSource(data, { salvage = false } = {}) {
   const bytes = Buffer.from(data.buffer, data.byteOffset, data.byteLength);

@@ -1,53 +1,82 @@
+import { MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
+import { isCutShort, valueOfKey } from './pdfBytes.js';
+import { loadDocument } from './pdfDocument.js';
 import { discardPdfium, loadPdfium } from './pdfium.js';
-import { surveyPage } from './pdfObjects.js';
 import { pdfPage } from './pdfPage.js';
-import { keyFinder } from './pdfScans.js';
 
 const DYNAMIC_XFA = 2;
 
-export async function openPdf(bytes) {
-  const pdfium = await loadPdfium();
-  const file = pdfium.malloc(bytes.length);
-  pdfium.view(file, bytes.length).set(bytes);
-  const document = pdfium.FPDF_LoadMemDocument(file, bytes.length, '');
-  if (!document) {
-    pdfium.free(file);
+const missingFont = () =>
+  new Refusal(
+    'missing_font',
+    "Some text needs a font that this PDF doesn't include. Print it to PDF and add that copy.",
+  );
+
+/** Why a document that opens would still not arrive as its owner knows it, or null. */
+function problemWith(pdfium, { handle, pageCount }, bytes) {
+  if (pageCount < 1 || isCutShort(bytes)) return refusal('unreadable_pdf');
+  if (pdfium.FPDF_GetFormType(handle) === DYNAMIC_XFA) return refusal('dynamic_form');
+  if (pageCount > 1) return null;
+
+  // These show one page, which asks for Adobe Reader.
+  if (valueOfKey(bytes, '/NeedsRendering').startsWith('true')) return refusal('dynamic_form');
+  if (pdfium.FPDFDoc_GetAttachmentCount(handle) > 0 && valueOfKey(bytes, '/Collection')) {
+    return new Refusal('pdf_portfolio', 'This PDF is a folder of other files. Add those instead.');
+  }
+  return null;
+}
+
+async function survivingCrash(pdfium, work) {
+  if (pdfium.hasCrashed) throw refusal('unreadable_pdf');
+  try {
+    return await work();
+  } catch (error) {
+    if (!(error instanceof WebAssembly.RuntimeError)) throw error;
+    discardPdfium(pdfium);
     throw refusal('unreadable_pdf');
   }
-  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
-  const form = pdfium.PDFiumExt_InitFormFillEnvironment(document, formInfo);
+}
 
-  const hasKey = keyFinder(bytes);
-
-  function close() {
-    if (pdfium.hasCrashed) return;
-    pdfium.PDFiumExt_ExitFormFillEnvironment(form);
-    pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
-    pdfium.FPDF_CloseDocument(document);
-    pdfium.free(file);
+export async function openPdf(bytes, { salvage }) {
+  const pdfium = await loadPdfium();
+  const document = await survivingCrash(pdfium, () => loadDocument(pdfium, bytes));
+  const problem = problemWith(pdfium, document, bytes);
+  if (problem && !salvage) {
+    document.close();
+    throw problem;
   }
 
-  if (pdfium.FPDF_GetFormType(document) === DYNAMIC_XFA) {
-    close();
-    throw refusal('dynamic_form');
+  // Better a plainer typeface than a missing letter. A document keeps its fonts, so it takes a second.
+  let inArimo;
+  function withPageInArimo(index, use) {
+    inArimo ??= loadDocument(pdfium, bytes, { usesArimoForAll: true });
+    return inArimo.withPage(index, (loaded) => {
+      if (loaded.lacksLetters && !salvage) throw missingFont();
+      return use(pdfPage(pdfium, loaded));
+    });
   }
 
-  async function withPage(index, use) {
-    const page = pdfium.FPDF_LoadPage(document, index);
-    if (!page) throw refusal('unreadable_pdf');
-    pdfium.FORM_OnAfterLoadPage(page, form);
-    try {
-      return await use(pdfPage(pdfium, { page, form, hasKey }, surveyPage(pdfium, page).images));
-    } catch (error) {
-      if (!(error instanceof Refusal)) discardPdfium(pdfium);
-      throw error;
-    } finally {
-      pdfium.FORM_OnBeforeClosePage(page, form);
-      pdfium.FPDF_ClosePage(page);
-    }
-  }
+  const withPage = (index, use) =>
+    survivingCrash(pdfium, () =>
+      document.withPage(index, (loaded) =>
+        loaded.lacksLetters ? withPageInArimo(index, use) : use(pdfPage(pdfium, loaded)),
+      ),
+    );
 
-  const verify = () => withPage(0, () => {});
-  return { kind: 'pdf', pageCount: pdfium.FPDF_GetPageCount(document), withPage, verify, close };
+  return {
+    kind: 'pdf',
+    pageCount: document.pageCount,
+    withPage,
+    isDamaged: () => problem !== null,
+    async verify() {
+      for (let index = 0; index < Math.min(document.pageCount, MAX_FAX_PAGES); index++) {
+        await withPage(index, () => {});
+      }
+    },
+    close() {
+      document.close();
+      inArimo?.close();
+    },
+  };
 }

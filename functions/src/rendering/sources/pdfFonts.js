@@ -1,6 +1,8 @@
-import { FONTS, readFont } from '../fontFiles.js';
+import { readFileSync, statSync } from 'node:fs';
+import { FONTS, pathOfFont } from '../fontFiles.js';
 
-// The Windows character sets by which PDFium asks. A font's handle is its character set.
+// The Windows character sets by which PDFium asks. A font's handle is its character set plus 1.
+const [ANSI, SYMBOL] = [0, 2];
 const FALLBACKS = new Map([
   [128, FONTS.japanese],
   [129, FONTS.korean],
@@ -11,19 +13,27 @@ const WHOLE_FILE = 0;
 
 /** Without these, text in a font that the PDF names but doesn't embed is drawn as nothing. */
 export function offerFallbackFonts(pdfium) {
-  const { addFunction, setValue, stringToUTF8 } = pdfium.runtime;
+  const { addFunction, setValue, stringToUTF8, UTF8ToString } = pdfium.runtime;
 
-  const mapFont = (_self, _weight, _italic, charset) => (FALLBACKS.has(charset) ? charset : 0);
+  const fontOf = (handle) => FALLBACKS.get(handle - 1) ?? FONTS.arimo;
+
+  // PDFium's own fonts serve Western text well. A letter they lack is looked for in "Helvetica", so
+  // that one is Arimo, which has its widths and also Vietnamese, Greek, Cyrillic and Hebrew.
+  function mapFont(_self, _weight, _italic, charset, _pitch, face) {
+    const wantsArimo = pdfium.usesArimoForAll || UTF8ToString(face) === 'Helvetica';
+    return charset === SYMBOL || (charset === ANSI && !wantsArimo) ? 0 : charset + 1;
+  }
 
   function getFontData(_self, handle, table, buffer, size) {
     if (table !== WHOLE_FILE) return 0;
-    const font = readFont(FALLBACKS.get(handle));
-    if (size >= font.length) pdfium.view(buffer, size).set(font);
-    return font.length;
+    const path = pathOfFont(fontOf(handle));
+    const needed = statSync(path).size;
+    if (size >= needed) pdfium.view(buffer, size).set(readFileSync(path));
+    return needed;
   }
 
   function getFaceName(_self, handle, buffer, size) {
-    const name = FALLBACKS.get(handle);
+    const name = fontOf(handle);
     if (size > name.length) stringToUTF8(name, buffer, size);
     return name.length + 1;
   }
@@ -37,7 +47,7 @@ export function offerFallbackFonts(pdfium) {
     GetFont: 0,
     GetFontData: addFunction(getFontData, 'iiiiii'),
     GetFaceName: addFunction(getFaceName, 'iiiii'),
-    GetFontCharset: addFunction((_self, handle) => handle, 'iii'),
+    GetFontCharset: addFunction((_self, handle) => handle - 1, 'iii'),
     DeleteFont: 0,
   });
   const info = pdfium.malloc(4 * fields.length);

@@ -1,7 +1,8 @@
 import { checkPixels } from '../limits.js';
 
 const [TEXT, IMAGE, FORM] = [1, 3, 5];
-const STAMP = 13;
+const [FREE_TEXT, LINE, POLYGON, POLYLINE, STAMP] = [3, 4, 7, 8, 13];
+const LEFT_UNDRAWN = [FREE_TEXT, LINE, POLYGON, POLYLINE];
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 
 const apply = ([a, b, c, d, e, f], [x, y]) => [a * x + c * y + e, b * x + d * y + f];
@@ -33,13 +34,17 @@ function collect(pdfium, found, object, { outer = IDENTITY, index }) {
   found.images.push({ object, index, width, height, corners });
 }
 
-/** A pasted photo or signature is a stamp, whose image fills the annotation's rectangle. */
-function imagesInStamp(pdfium, annotation) {
-  if (pdfium.FPDFAnnot_GetSubtype(annotation) !== STAMP) return [];
+export function surveyAnnotation(pdfium, annotation) {
   const found = { images: [], fonts: new Set() };
   for (let at = 0, count = pdfium.FPDFAnnot_GetObjectCount(annotation); at < count; at++) {
     collect(pdfium, found, pdfium.FPDFAnnot_GetObject(annotation, at), {});
   }
+  return found;
+}
+
+/** A pasted photo or signature is a stamp, whose image fills the annotation's rectangle. */
+function imagesInStamp(pdfium, annotation) {
+  if (pdfium.FPDFAnnot_GetSubtype(annotation) !== STAMP) return [];
   const [left, top, right, bottom] = pdfium.values(Float32Array, 4, (rectangle) =>
     pdfium.FPDFAnnot_GetRect(annotation, rectangle),
   );
@@ -47,7 +52,7 @@ function imagesInStamp(pdfium, annotation) {
     [left, top],
     [right, bottom],
   ];
-  return found.images.map((image) => ({ ...image, corners }));
+  return surveyAnnotation(pdfium, annotation).images.map((image) => ({ ...image, corners }));
 }
 
 export function forEachAnnotation(pdfium, page, use) {
@@ -56,6 +61,16 @@ export function forEachAnnotation(pdfium, page, use) {
     use(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
   }
+}
+
+/** A file may leave it to the reader to draw an annotation. PDFium does that for only some kinds. */
+export function addMissingAppearances(pdfium, page) {
+  forEachAnnotation(pdfium, page, (annotation) => {
+    const isLeftOut = LEFT_UNDRAWN.includes(pdfium.FPDFAnnot_GetSubtype(annotation));
+    if (isLeftOut && !pdfium.FPDFAnnot_HasKey(annotation, 'AP')) {
+      pdfium.EPDFAnnot_GenerateAppearance(annotation);
+    }
+  });
 }
 
 /**

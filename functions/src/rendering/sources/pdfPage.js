@@ -2,56 +2,52 @@ import { intersection, isSameSize, joinTouching } from '../boxes.js';
 import { paste, WHITE } from '../canvas.js';
 import { fromRaw } from './imagePage.js';
 import { boxOfImage } from './pdfObjects.js';
-import { formatOf, liesOnPaper, scaleImage } from './pdfScans.js';
+import { encodingOf, scaleScan } from './pdfScans.js';
 
 const POINTS_PER_INCH = 72;
 const WITH_ANNOTATIONS = 0x01;
 const RED_FIRST = 0x10;
-const GREY = { format: 1, channels: 1, flags: WITH_ANNOTATIONS };
-const COLOUR = { format: 3, channels: 4, flags: WITH_ANNOTATIONS | RED_FIRST };
+const SHARP_TEXT = 0x1000;
+const GREY = { format: 1, flags: WITH_ANNOTATIONS | SHARP_TEXT };
+const COLOUR = { format: 3, flags: WITH_ANNOTATIONS | RED_FIRST };
 
-/** Lends the page's pixels, with its annotations and form values, to a synchronous `use`. */
-function render(pdfium, { page, form }, { box, mode, underlays = [] }, use) {
-  const { width, height, rotation = 0 } = box;
-  const { format, channels, flags } = mode;
-  const stride = Math.ceil((width * channels) / 4) * 4;
-  const memory = pdfium.malloc(stride * height);
-  const pixels = () => ({
-    data: pdfium.view(memory, stride * height),
-    width,
-    height,
-    stride,
-    channels,
-  });
-
-  pixels().data.fill(WHITE);
-  for (const { scaled, left, top } of underlays) {
-    paste(pixels(), scaled, { left: left - box.left, top: top - box.top });
-  }
-  const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, format, memory, stride);
+/** Draws the page, with its annotations and form values, over what is in `box` of some pixels. */
+function render(pdfium, { page, form }, { data, stride }, box, { format, flags }) {
+  const { left = 0, top = 0, width, height, rotation = 0 } = box;
+  const memory = pdfium.malloc(data.length + stride);
+  pdfium.view(memory, data.length).set(data);
+  const corner = memory + top * stride + left;
+  const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, format, corner, stride);
   pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, rotation / 90, flags);
   pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, rotation / 90, flags);
-  const result = use(pixels());
+  data.set(pdfium.view(memory, data.length));
   pdfium.FPDFBitmap_Destroy(bitmap);
   pdfium.free(memory);
-  return result;
 }
 
-async function draw(pdfium, handles, images, canvas, box) {
-  const placed = images.map((it) => ({ ...it, box: boxOfImage(pdfium, handles.page, it, box) }));
-  const underlays = [];
+async function draw(pdfium, loaded, images, canvas, box) {
+  const placed = images.map((it) => ({ ...it, box: boxOfImage(pdfium, loaded.page, it, box) }));
   for (const image of placed) {
     const isWhole = isSameSize(intersection(image.box, box), image.box);
-    if (!isWhole || !liesOnPaper(pdfium, handles, image)) continue;
-    const scaled = await scaleImage(pdfium, handles, image);
+    const scaled = isWhole && (await scaleScan(pdfium, loaded, image));
     if (!scaled) continue;
-    underlays.push({ ...image.box, scaled });
+    paste(canvas, scaled, image.box);
     pdfium.FPDFPageObj_SetIsActive(image.object, false);
   }
-  render(pdfium, handles, { box, mode: GREY, underlays }, (pixels) => paste(canvas, pixels, box));
+  render(pdfium, loaded, canvas, box, GREY);
 
   const toned = placed.filter((it) => it.bitsPerPixel !== 1).map((it) => intersection(it.box, box));
   return joinTouching(toned.filter(({ width, height }) => width > 0 && height > 0));
+}
+
+function picture(pdfium, loaded, size) {
+  const stride = 4 * size.width;
+  const data = Buffer.alloc(stride * size.height, WHITE);
+  render(pdfium, loaded, { data, stride }, size, COLOUR);
+  return fromRaw({ ...size, data, channels: 4 })
+    .removeAlpha()
+    .png()
+    .toBuffer();
 }
 
 /** The size of the one upright black-and-white image that fills the page, if there is one. */
@@ -62,19 +58,19 @@ function dotsOf(pdfium, page, [image, ...others]) {
   return box.rotation === 0 && isSameSize(box, dots) && dots.width >= 1000 ? dots : undefined;
 }
 
-export function pdfPage(pdfium, handles, surveyed) {
-  const { page } = handles;
-  const images = surveyed.map((image) => ({ ...image, ...formatOf(pdfium, page, image) }));
+export function pdfPage(pdfium, loaded) {
+  const { page } = loaded;
+  const images = loaded.images.map((image) => ({ ...image, ...encodingOf(pdfium, page, image) }));
+  const width = pdfium.FPDF_GetPageWidthF(page) / POINTS_PER_INCH;
+  const height = pdfium.FPDF_GetPageHeightF(page) / POINTS_PER_INCH;
+  const pixels = images.reduce((total, image) => total + image.width * image.height, 0);
   return {
-    width: pdfium.FPDF_GetPageWidthF(page) / POINTS_PER_INCH,
-    height: pdfium.FPDF_GetPageHeightF(page) / POINTS_PER_INCH,
+    width,
+    height,
+    dpi: Math.sqrt(pixels / (width * height)),
     isSized: true,
     dots: dotsOf(pdfium, page, images),
-    draw: (canvas, box) => draw(pdfium, handles, images, canvas, box),
-    picture(box) {
-      const copy = (pixels) => ({ ...pixels, data: pixels.data.slice() });
-      const pixels = render(pdfium, handles, { box, mode: COLOUR }, copy);
-      return fromRaw(pixels).removeAlpha().png().toBuffer();
-    },
+    draw: (canvas, box) => draw(pdfium, loaded, images, canvas, box),
+    picture: (size) => picture(pdfium, loaded, size),
   };
 }

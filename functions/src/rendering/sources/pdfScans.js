@@ -1,44 +1,32 @@
-import { fromRaw, greyPixels, loadImage } from './imagePage.js';
+import { formatOf } from '@faxwren/domain/fileFormat.js';
+import { refusal } from '@faxwren/domain/refusal.js';
+import { turned } from '../boxes.js';
+import { scaleG4 } from '../format/g4Scaler.js';
+import { fromRaw, greyPixels, loadImage, rotatePixels } from './imagePage.js';
+import { dictionaryOf } from './pdfBytes.js';
 
-// PDFium takes several times as long as sharp to scale an image. So a large one that simply lies on
-// the paper is scaled by sharp, and PDFium draws the rest of the page over it.
+// PDFium is slow to scale an image. So a large one that simply lies on the paper is scaled here,
+// and PDFium draws the rest of the page over it. Anything in doubt is left to PDFium.
 
 const MIN_DOTS = 200_000;
-// More than this is left to PDFium, which needs no second copy of it in memory.
+// PDFium can scale a larger one without a second copy of it in memory.
 const MAX_DECODED_BYTES = 40e6;
-const NO_COLOUR_SPACE = 0;
-const PLAIN_COLOUR_SPACES = new Set([1, 2, 4, 5, 7]);
+const [DEVICE_GREY, DEVICE_RGB, CAL_GREY, CAL_RGB, ICC_BASED] = [1, 2, 4, 5, 7];
+const PLAIN_COLOUR_SPACES = [DEVICE_GREY, DEVICE_RGB, CAL_GREY, CAL_RGB, ICC_BASED];
 const CHANNELS_OF_FORMAT = { 1: 1, 2: 3 };
-const BLUE_FIRST = [
-  [0, 0, 1],
-  [0, 1, 0],
-  [1, 0, 0],
-];
 
-/**
- * PDFium doesn't tell whether an image has a mask, a layer or a Decode array. An image's dictionary
- * is never compressed, so a file that doesn't have the key has no such image.
- */
-export function keyFinder(bytes) {
-  const answers = new Map();
-  function search(key) {
-    for (let at = bytes.indexOf(key); at >= 0; at = bytes.indexOf(key, at + 1)) {
-      const following = bytes.toString('latin1', at + key.length, at + key.length + 16);
-      if (!/^([A-Za-z]|\s*\/None)/.test(following)) return true;
-    }
-    return false;
-  }
-  return (key) => answers.get(key) ?? answers.set(key, search(key)).get(key);
-}
+const SEE_THROUGH = /\/(S?Mask|OC\b|ImageMask(?!\s*false))/;
+const REMAPPED = /\/(Decode\b(?!\s*\[\s*(0\s+1\s*)+\])|ColorTransform\s*0)/;
 
-export function formatOf(pdfium, page, { object }) {
-  const filters = Array.from({ length: pdfium.FPDFImageObj_GetImageFilterCount(object) }, (_, at) =>
-    pdfium.text((...out) => pdfium.FPDFImageObj_GetImageFilter(object, at, ...out)),
-  );
+export function encodingOf(pdfium, page, { object }) {
+  const last = pdfium.FPDFImageObj_GetImageFilterCount(object) - 1;
+  const filter = pdfium.text((...out) => pdfium.FPDFImageObj_GetImageFilter(object, last, ...out));
+  // Asking about a JPEG 2000 image would decode all of it.
+  if (filter === 'JPXDecode') return { filter, bitsPerPixel: 24 };
   const [, , , , bitsPerPixel, colourSpace] = pdfium.values(Uint32Array, 7, (out) =>
     pdfium.FPDFImageObj_GetImageMetadata(object, page, out),
   );
-  return { filter: filters.join(), bitsPerPixel, colourSpace };
+  return { filter, bitsPerPixel, colourSpace };
 }
 
 function coversEarlierObject(pdfium, page, { object, index }) {
@@ -52,6 +40,7 @@ function coversEarlierObject(pdfium, page, { object, index }) {
   return false;
 }
 
+/** Of the marks that content can have, only a layer's has a Type. */
 function isInLayer(pdfium, object) {
   return Array.from({ length: pdfium.FPDFPageObj_CountMarks(object) }).some((_, at) => {
     const mark = pdfium.FPDFPageObj_GetMark(object, at);
@@ -59,63 +48,86 @@ function isInLayer(pdfium, object) {
   });
 }
 
-export function liesOnPaper(pdfium, { page, hasKey }, image) {
-  const { object, index, box, width, height, bitsPerPixel, colourSpace } = image;
+function liesOnPaper(pdfium, page, image) {
+  const { object, index, box } = image;
   return (
     index !== undefined &&
     box.rotation !== undefined &&
     box.width * box.height >= MIN_DOTS &&
-    colourSpace !== NO_COLOUR_SPACE &&
-    (isPlainJpeg(image, hasKey) ||
-      width * height * Math.ceil(bitsPerPixel / 8) <= MAX_DECODED_BYTES) &&
     !pdfium.FPDFPageObj_HasTransparency(object) &&
     pdfium.FPDFClipPath_CountPaths(pdfium.FPDFPageObj_GetClipPath(object)) <= 0 &&
     !isInLayer(pdfium, object) &&
-    !['/SMask', '/Mask', '/OC', '/SMaskInData'].some(hasKey) &&
     !coversEarlierObject(pdfium, page, image)
   );
 }
 
-function isPlainJpeg({ filter, bitsPerPixel, colourSpace }, hasKey) {
-  return (
-    filter === 'DCTDecode' &&
-    bitsPerPixel <= 24 &&
-    PLAIN_COLOUR_SPACES.has(colourSpace) &&
-    !['/Decode', '/ColorTransform'].some(hasKey)
-  );
-}
-
-async function scaleJpeg(pdfium, { object, box, width, height }) {
-  const jpeg = pdfium.bytes((...out) => pdfium.FPDFImageObj_GetImageDataRaw(object, ...out));
+async function scaleJpeg(jpeg, { box, width, height }) {
   const image = loadImage(jpeg, { autoOrient: false, ignoreIcc: true });
   const stated = await image.metadata();
-  const isAsDeclared =
-    stated.format === 'jpeg' && stated.width === width && stated.height === height;
-  return isAsDeclared && stated.channels <= 3 ? greyPixels(image, box) : null;
+  const isAsDeclared = stated.width === width && stated.height === height && stated.channels <= 3;
+  return isAsDeclared ? greyPixels(image, box) : null;
 }
 
-function scaleDecoded(pdfium, { object, box, bitsPerPixel }) {
-  const bitmap = pdfium.FPDFImageObj_GetBitmap(object);
-  const channels = CHANNELS_OF_FORMAT[pdfium.FPDFBitmap_GetFormat(bitmap)];
-  const [width, height] = [pdfium.FPDFBitmap_GetWidth(bitmap), pdfium.FPDFBitmap_GetHeight(bitmap)];
-  const [first, stride] = [
-    pdfium.FPDFBitmap_GetBuffer(bitmap),
-    pdfium.FPDFBitmap_GetStride(bitmap),
-  ];
-  const data = Buffer.allocUnsafe(channels ? width * height * channels : 0);
-  for (let y = 0; channels && y < height; y++) {
-    data.set(pdfium.view(first + y * stride, width * channels), y * width * channels);
+function scaleFax(strip, { box, width, height }, dictionary) {
+  const isPlainGroup4 = /\/K\s*-/.test(dictionary) && !/\/EncodedByteAlign\s*t/.test(dictionary);
+  if (!isPlainGroup4 || /\/BlackIs1\s+\d/.test(dictionary)) return null;
+  const isNegative = /\/BlackIs1\s*true/.test(dictionary);
+  const pixels = scaleG4({ strip, width, height, isNegative }, turned(box, box.rotation));
+  return pixels && rotatePixels(pixels, box.rotation);
+}
+
+/** The two codings that scanners use most have quicker decoders than PDFium's. */
+function scaleCoded(pdfium, image, dictionary) {
+  const { object, filter, colourSpace } = image;
+  if (REMAPPED.test(dictionary)) return null;
+  const coded = () =>
+    pdfium.bytes((...out) => pdfium.FPDFImageObj_GetImageDataDecoded(object, ...out));
+  if (filter === 'CCITTFaxDecode' && colourSpace === DEVICE_GREY) {
+    return scaleFax(coded(), image, dictionary);
   }
-  pdfium.FPDFBitmap_Destroy(bitmap);
-  if (!channels) return null;
-
-  const image = fromRaw({ data, width, height, channels });
-  const dots = bitsPerPixel === 1 ? { width, height } : undefined;
-  return greyPixels(channels === 3 ? image.recomb(BLUE_FIRST) : image, box, dots);
+  if (filter !== 'DCTDecode' || !PLAIN_COLOUR_SPACES.includes(colourSpace)) return null;
+  const jpeg = coded();
+  return formatOf(jpeg) === 'jpeg' ? scaleJpeg(jpeg, image).catch(() => null) : null;
 }
 
-/** The image in grey at the size of its box, or null to leave it to PDFium after all. */
-export async function scaleImage(pdfium, { hasKey }, image) {
-  if (!isPlainJpeg(image, hasKey)) return scaleDecoded(pdfium, image);
-  return scaleJpeg(pdfium, image).catch(() => null);
+/** PDFium's colours come blue first, which sharp can't take. */
+function greyInPlace(row) {
+  for (let x = 0, at = 0; at < row.length; x++, at += 3) {
+    row[x] = (29 * row[at] + 150 * row[at + 1] + 77 * row[at + 2]) >> 8;
+  }
+  return row.subarray(0, row.length / 3);
+}
+
+function copyAsGrey(pdfium, bitmap) {
+  const channels = CHANNELS_OF_FORMAT[pdfium.FPDFBitmap_GetFormat(bitmap)];
+  if (!channels) return null;
+  const [width, height] = [pdfium.FPDFBitmap_GetWidth(bitmap), pdfium.FPDFBitmap_GetHeight(bitmap)];
+  const first = pdfium.FPDFBitmap_GetBuffer(bitmap);
+  const stride = pdfium.FPDFBitmap_GetStride(bitmap);
+  const data = Buffer.allocUnsafe(width * height);
+  for (let y = 0; y < height; y++) {
+    const row = pdfium.view(first + y * stride, width * channels);
+    data.set(channels === 1 ? row : greyInPlace(row), y * width);
+  }
+  return { data, width, height };
+}
+
+function scaleDecoded(pdfium, { object, box, width, height, bitsPerPixel }) {
+  if (width * height * Math.ceil(bitsPerPixel / 8) > MAX_DECODED_BYTES) return null;
+  const bitmap = pdfium.FPDFImageObj_GetBitmap(object);
+  // PDFium would draw the page without it, and say nothing.
+  if (!bitmap) throw refusal('unreadable_pdf');
+  const pixels = copyAsGrey(pdfium, bitmap);
+  pdfium.FPDFBitmap_Destroy(bitmap);
+  const dots = bitsPerPixel === 1 ? { width, height } : undefined;
+  return pixels && greyPixels(fromRaw(pixels), box, dots);
+}
+
+/** The image in grey at the size of its box, or null to leave it to PDFium. */
+export async function scaleScan(pdfium, { page, bytes }, image) {
+  if (!liesOnPaper(pdfium, page, image)) return null;
+  const raw = pdfium.bytes((...out) => pdfium.FPDFImageObj_GetImageDataRaw(image.object, ...out));
+  const dictionary = dictionaryOf(bytes, raw);
+  if (!dictionary || SEE_THROUGH.test(dictionary)) return null;
+  return (await scaleCoded(pdfium, image, dictionary)) ?? scaleDecoded(pdfium, image);
 }
