@@ -1,13 +1,11 @@
-import { Agent, request } from 'undici';
 import { z } from 'zod';
 import { MAX_SUMMARY_LENGTH, triageResultSchema } from '@faxwren/domain/triage.js';
-import { secureUrl, tlsOptions } from '../tls.js';
+import { createHttpsService, isSuccess, unexpectedReply } from '../httpsService.js';
 import { NOTHING_READ } from './nothingRead.js';
 import { createPageReader } from './pageReader.js';
 import { essenceOf } from './rules/text.js';
 
 const TIMEOUT_MS = 90_000;
-const MAX_REPLY_BYTES = 256 * 1024;
 const MAX_REPLY_TOKENS = 1000;
 const MAX_PROMPT_LENGTH = 8000;
 
@@ -48,20 +46,14 @@ export function createModelServerSummarizer({
   apiKey,
   ca,
   pageReader = createPageReader(),
+  connect = createHttpsService,
 }) {
-  const endpoint = `${secureUrl(url, 'https:').href.replace(/\/$/, '')}/chat/completions`;
-  const dispatcher = new Agent({ connect: tlsOptions({ ca }), maxResponseSize: MAX_REPLY_BYTES });
+  const headers = apiKey ? { authorization: `Bearer ${apiKey}` } : {};
+  const send = connect({ url, ca, headers, timeoutMs: TIMEOUT_MS });
 
   async function complete(text) {
-    const { statusCode, body } = await request(endpoint, {
-      dispatcher,
-      method: 'POST',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-      headers: {
-        'content-type': 'application/json',
-        ...(apiKey && { authorization: `Bearer ${apiKey}` }),
-      },
-      body: JSON.stringify({
+    const reply = await send('POST', 'chat/completions', {
+      json: {
         model,
         temperature: 0,
         max_tokens: MAX_REPLY_TOKENS,
@@ -73,13 +65,10 @@ export function createModelServerSummarizer({
           type: 'json_schema',
           json_schema: { name: 'fax', strict: true, schema: z.toJSONSchema(triageResultSchema) },
         },
-      }),
+      },
     });
-    if (statusCode !== 200) {
-      await body.dump();
-      throw Object.assign(new Error('The model server refused the request.'), { code: statusCode });
-    }
-    return completionSchema.parse(await body.json()).choices[0].message.content;
+    if (!isSuccess(reply)) throw unexpectedReply(reply);
+    return completionSchema.parse(JSON.parse(reply.body)).choices[0].message.content;
   }
 
   return {
@@ -89,6 +78,6 @@ export function createModelServerSummarizer({
       if (!text.trim()) return NOTHING_READ;
       return keepWhatIsWritten(triageResultSchema.parse(JSON.parse(await complete(text))), text);
     },
-    close: () => Promise.all([pageReader.close(), dispatcher.close()]),
+    close: () => pageReader.close(),
   };
 }

@@ -81,6 +81,8 @@ function punctuationTest({ width, height }, letters) {
   return (mark) => cells[cellAt(mark.left + mark.width / 2, mark.top + mark.height / 2)] === 1;
 }
 
+export const findLetters = (page) => findMarks(page).filter(isLetter);
+
 /**
  * Leaves only the writing on a grey page, in place: OCR reads tints, specks and rules as letters,
  * and loses the words beside them. Gives the marks that are the size of letters.

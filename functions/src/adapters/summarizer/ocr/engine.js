@@ -32,19 +32,21 @@ export async function startEngine() {
     errorHandler: () => {},
   });
   await worker.setParameters({
-    // Finds the most words on forms and tables. We work out the layout ourselves.
-    tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT,
     tessedit_do_invert: '0',
     user_defined_dpi: '200',
     debug_file: '/dev/null',
   });
 
+  async function recognize(png, options) {
+    const reading = worker.recognize(png, options, { text: false, blocks: true });
+    const { data } = await Promise.race([reading, timeout(PAGE_TIMEOUT_MS)]);
+    return wordsOf(data.blocks ?? []);
+  }
+
   return {
-    async recognize(png) {
-      const reading = worker.recognize(png, {}, { text: false, blocks: true });
-      const { data } = await Promise.race([reading, timeout(PAGE_TIMEOUT_MS)]);
-      return wordsOf(data.blocks ?? []);
-    },
+    // Sparse text finds the most words on forms and tables. We work out the layout ourselves.
+    recognize: (png) => recognize(png, { tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT }),
+    recognizeLine: (png) => recognize(png, { tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE }),
     stop: () => worker.terminate(),
   };
 }

@@ -22,7 +22,10 @@ function isNoise({ text, confidence }) {
 function continues(words, word) {
   const last = words.findLast((known) => /\w/.test(known.text)) ?? words.at(-1);
   const size = Math.max(median(words.map(heightOf)), Math.min(heightOf(last), heightOf(word)), 16);
-  return sharesRow(last, word) && word.left - words.at(-1).right < 1.45 * size;
+  // A typewriter's letters, and so its spaces, are wider than they are high.
+  const letterWidth = last.text.length > 3 ? (last.right - last.left) / last.text.length : 0;
+  const widestSpace = Math.max(1.45 * size, 1.9 * letterWidth);
+  return sharesRow(last, word) && word.left - words.at(-1).right < widestSpace;
 }
 
 function toPhrase(words) {
@@ -58,6 +61,8 @@ export function isNextLine(above, phrase) {
   const overlaps = phrase.left < above.right && phrase.right > above.left;
   return overlaps && !sharesRow(above, phrase) && phrase.top > above.top && gap < 2.4 * above.size;
 }
+
+export const nextLine = (page, line) => page.phrases.find((phrase) => isNextLine(line, phrase));
 
 /** Stacks of lines, so that a sentence reads on down its column and not across the page. */
 function toColumns(phrases) {

@@ -1,24 +1,16 @@
 import sharp from 'sharp';
 import { pagePictures } from '../../../rendering/index.js';
-import { cleanPage } from './cleanPage.js';
+import { cleanPage, findLetters } from './cleanPage.js';
 import { layOut } from './layout.js';
+import { imageOf, toPixels, toPng } from './pixels.js';
+import { takeSecondLook } from './secondLook.js';
 import { skewOf } from './skew.js';
 
 const PAGE_WIDTH = 1700;
-const MAX_PAGE_HEIGHT = 3400;
 const FEWEST_LETTERS = 8;
 const NOTICEABLE_SKEW = 0.25;
 const LEGIBLE_SHARE = 0.45;
 const SAMPLE_SIDE = 560;
-
-const imageOf = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 1 } });
-const toPng = (image) => image.toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
-
-async function toPixels(image) {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-  const height = Math.min(info.height, MAX_PAGE_HEIGHT);
-  return { data: data.subarray(0, info.width * height), width: info.width, height };
-}
 
 const lengthOf = (words) => words.reduce((sum, word) => sum + word.text.length, 0);
 const sureLength = (words) =>
@@ -39,16 +31,15 @@ function fitToLetters(word, letters) {
   return { ...word, top: ranked((letter) => letter.top, 0.1), bottom: baseline };
 }
 
-async function straightened(pixels, letters) {
-  const skew = skewOf(letters);
-  if (Math.abs(skew) <= NOTICEABLE_SKEW) return { pixels, letters };
-  const level = await toPixels(imageOf(pixels).rotate(-skew, { background: 'white' }));
-  return { pixels: level, letters: cleanPage(level) };
+function straightened(pixels) {
+  const skew = skewOf(findLetters(pixels));
+  if (Math.abs(skew) <= NOTICEABLE_SKEW) return pixels;
+  return toPixels(imageOf(pixels).rotate(-skew, { background: 'white' }));
 }
 
 async function readAsItLies(engine, image) {
-  const scanned = await toPixels(image);
-  const { pixels, letters } = await straightened(scanned, cleanPage(scanned));
+  const pixels = await straightened(await toPixels(image));
+  const letters = cleanPage(pixels);
   const isBlank = letters.length < FEWEST_LETTERS;
   const words = isBlank ? [] : await engine.recognize(await toPng(imageOf(pixels)));
   return { pixels, letters, words: words.map((word) => fitToLetters(word, letters)) };
@@ -87,7 +78,7 @@ async function readPage(engine, picture) {
   const { words, pixels } = turn
     ? await readAsItLies(engine, sharp(picture).rotate(turn))
     : asItLies;
-  return layOut(words, pixels);
+  return layOut(await takeSecondLook(engine, pixels, words), pixels);
 }
 
 /** Gives each page of a stored fax as laid-out text, reading it only when it is asked for. */

@@ -32,7 +32,7 @@ export const COMMON = {
   invoiceNumber: field(
     'Invoice number',
     identifier,
-    listOf`(tax )?(invoice|inv\.?)${NUMBER}, (tax )?invoice, (receipt|bill|statement|folio|document|transaction)${NUMBER}`,
+    listOf`(tax )?(invoice|inv\.?)${NUMBER}, (tax )?invoice, (receipt|bill|statement|folio|document|transaction)${NUMBER}, ^(number|no)`,
   ),
   dueDate: field(
     'Due date',
@@ -44,7 +44,7 @@ export const COMMON = {
     'Total',
     money,
     listOf`(grand|invoice|order) total, total( amount| charges?| price| cost| paid| this invoice)?,
-      total (current|new) charges, amount( paid)?$`,
+      total (current|new) charges, amount paid`,
   ),
   amountDue: field(
     'Amount due',
@@ -100,5 +100,6 @@ export const COMMON = {
     listOf`gross (pay|earnings|wages), wages. tips. other comp\w*`,
   ),
   netPay: field('Net pay', money, listOf`net pay`),
+  lossDate: field('Date of loss', date, listOf`date of (loss|injury|accident|incident)`),
   balance: field('Balance', money, listOf`(ending|closing|current) balance`),
 };

@@ -1,9 +1,11 @@
 import { MAX_SENDER_LENGTH } from '@faxwren/domain/triage.js';
 import { NOTHING_READ } from '../nothingRead.js';
+import { layOut } from '../ocr/layout.js';
 import { categorize } from './category.js';
 import { coverMessage, isCoverSheet } from './cover.js';
 import { findFacts, keyFields } from './keyFields.js';
 import { findSender } from './sender.js';
+import { respell } from './spelling.js';
 import { splitStationLine } from './stationLine.js';
 import { writeSummary } from './summary.js';
 import { shorten } from './text.js';
@@ -15,8 +17,14 @@ const PLENTY_OF_FACTS = 4;
 const hasText = (page) =>
   page.phrases.some(({ text, confidence }) => confidence > 80 && /\w{3}/.test(text));
 
+const respelled = (page) =>
+  layOut(
+    page.phrases.flatMap(({ words }) => words.map(respell)),
+    page,
+  );
+
 function examine(scanned) {
-  const split = scanned.map(splitStationLine);
+  const split = scanned.map(respelled).map(splitStationLine);
   const readable = split.map(({ page }) => page).filter(hasText);
   if (readable.length === 0) return null;
 
@@ -52,6 +60,6 @@ export function describeFax(scanned) {
     category,
     summary: writeSummary({ ...fax, message: cover && coverMessage.find([cover]) }),
     senderName: sender && shorten(sender, MAX_SENDER_LENGTH),
-    fields: keyFields(category, facts, pages),
+    fields: keyFields(facts, pages),
   };
 }

@@ -4,13 +4,12 @@ import * as values from './values.js';
 
 /** How a value is read. A wordy one could be any text, so its label must be plain to see. */
 export const KINDS = {
-  date: { read: values.date },
+  date: { read: values.date, fillsColumns: true },
   moment: { read: values.moment },
   period: { read: values.period },
   // Totals come last, below the lines that they add up.
-  money: { read: values.money, takesLast: true },
+  money: { read: values.money, fillsColumns: true, takesLast: true },
   count: { read: values.count },
-  phone: { read: values.phone },
   identifier: { read: values.identifier },
   address: { read: values.address },
   person: { read: values.person, isWordy: true },
@@ -18,12 +17,25 @@ export const KINDS = {
   words: { read: values.words, isWordy: true, wraps: true },
 };
 
+const MIN_FIGURE_CONFIDENCE = 50;
+
+const hasDoubtfulFigure = (page, value) =>
+  page.phrases
+    .filter((phrase) => phrase.text.includes(value))
+    .slice(0, 1)
+    .flatMap((phrase) => phrase.words)
+    .some(
+      ({ text, confidence }) =>
+        confidence < MIN_FIGURE_CONFIDENCE && /\d/.test(text) && value.includes(text),
+    );
+
 /**
- * A key field. `clues` are the ways to find it, surest first: a string is a label's wording, and a
- * pattern finds it in running text, as its first group.
+ * A key field. `clues` are the ways to find it, surest first: a string is a label's wording, a
+ * pattern finds it in running text as its first group, and a function is given the page.
  */
 export function field(label, kind, ...clues) {
   const finders = clues.flat().map((clue) => {
+    if (typeof clue === 'function') return clue;
     if (clue instanceof RegExp) return (page) => inRunningText(page, clue, kind);
     const pattern = compileLabel(clue);
     return (page) => labelledValues(page, pattern, kind).at(kind.takesLast ? -1 : 0);
@@ -31,8 +43,11 @@ export function field(label, kind, ...clues) {
 
   function find(pages) {
     for (const finder of finders) {
-      const value = pages.map(finder).find(Boolean);
-      if (value) return value;
+      for (const page of pages) {
+        const value = finder(page);
+        // A weaker clue would only find some other figure, so the field is left out.
+        if (value) return hasDoubtfulFigure(page, value) ? undefined : value;
+      }
     }
     return undefined;
   }

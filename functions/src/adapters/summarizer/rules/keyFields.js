@@ -24,7 +24,7 @@ const FIELDS_BY_CATEGORY = {
   contract: listOf`firstParty, secondParty, effectiveDate, date, endDate, property, price, rent, deposit,
     closingDate, contractNumber, loan`,
   legal: listOf`caseNumber, court, agency, plaintiff, defendant, hearing, deadline, timeToRespond, judge,
-    date, subject, amountDue, reference`,
+    declarant, date, subject, claim, lossDate, property, amountDue, reference`,
   other: listOf`date, subject, account, reference, claim, policy, loan, memberId, group, insured, employee,
     employer, borrower, buyer, seller, birthDate, property, closingDate, period, dueDate, amountDue,
     total, grossPay, netPay, balance`,
@@ -32,7 +32,7 @@ const FIELDS_BY_CATEGORY = {
 
 const ENOUGH_FIELDS = 6;
 const CONTACT_LABEL = anyOf`to, from, cc, attn, fax, phone, tel, telephone, e-?mail, web, website, https?,
-  pages?, street, city, state, zip, contact, notes?, notice, by, title, sex, gender`;
+  pages?, street, city, state, zip, contact, notes?, notice, by, title, sex, gender, name, address, time, ^date$, mail, npi, dea`;
 
 /** The known fields of this category that the pages hold, by name. */
 export function findFacts(category, pages) {
@@ -42,20 +42,26 @@ export function findFacts(category, pages) {
   return Object.fromEntries(found.filter(([, value]) => value));
 }
 
-const withoutRepeats = (fields) =>
-  fields.filter(({ label, value }, at) =>
-    fields
-      .slice(0, at)
-      .every((earlier) => earlier.label !== label && essenceOf(earlier.value) !== essenceOf(value)),
-  );
+const repeats = (field, earlier) =>
+  earlier.label === field.label || essenceOf(field.value).includes(essenceOf(earlier.value));
 
-/** The facts as the card lists them. A paper of no known kind is topped up with its own labels. */
-export function keyFields(category, facts, pages) {
-  const known = Object.entries(facts).map(([key, value]) => ({ label: FIELDS[key].label, value }));
-  const own = (category === 'other' ? pages.flatMap(labelledPairs) : [])
+/** A plain date or total says nothing new when a more exact field has the same value. */
+const isRedundant = (key, facts) =>
+  ['date', 'total', 'policy'].includes(key) &&
+  Object.entries(facts).some(([other, value]) => other !== key && value === facts[key]);
+
+/** The facts as the card lists them. A short list is topped up with the paper's own labels. */
+export function keyFields(facts, pages) {
+  const known = Object.entries(facts)
+    .filter(([key]) => !isRedundant(key, facts))
+    .map(([key, value]) => ({ label: FIELDS[key].label, value }));
+  const own = labelledPairs(pages[0])
     .filter(({ label }) => !CONTACT_LABEL.test(label))
     .map(({ label, value }) => ({ label: sentenceCase(label), value }));
-  return withoutRepeats([...known, ...own])
+  const isNew = (field, at, all) =>
+    at < known.length || !all.slice(0, at).some((earlier) => repeats(field, earlier));
+  return [...known, ...own]
+    .filter(isNew)
     .slice(0, Math.min(Math.max(known.length, ENOUGH_FIELDS), MAX_FIELDS))
     .map(({ label, value }) => ({
       label: shorten(label, MAX_FIELD_LABEL_LENGTH),

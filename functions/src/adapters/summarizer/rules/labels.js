@@ -1,49 +1,38 @@
-import { isNextLine, sharesRow } from '../ocr/layout.js';
+import { nextLine, sharesRow } from '../ocr/layout.js';
 import { isCapitalized, isShouted, wordCount } from './text.js';
+import { isFormWording } from './values.js';
 
+const { raw } = String;
 const MIN_CONFIDENCE = 45;
 const MAX_WRAPPED_LINES = 3;
-const ITEM_NUMBER = String.raw`^\W*(?:\d{1,2}[a-z]?[.,)]? |[a-z][.)]? )?`;
-const ANY_LABEL = /^[\p{L}][\p{L} .'/#()-]{0,34}:(\s|$)/u;
-const NEXT_LABEL =
-  /\s(\|\s|((Date of|DATE OF|Patient|Due|Order|Member|Group|Account|Invoice) )?\p{Lu}[\p{L}.'/-]*( (#|ID|No\.?))?:(\s|$))/u;
 
-/** Letters that OCR mistakes for one another on a fax share a shape. */
-const shapeOf = (word) =>
-  word
-    .replace(/[l1tf!]/g, 'i')
-    .replace(/[0aec]/g, 'o')
-    .replace(/5/g, 's');
-
-const labelWords = new Set();
-const labelWordByShape = new Map();
-
-/** In small letters, with "Tolal" and "lnvoice" put right. Every letter keeps its position. */
-const respell = (text) =>
-  text
-    .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
-    .replace(/[a-z015!]{4,}/g, (word) =>
-      labelWords.has(word) || !/[a-z]{2}/.test(word)
-        ? word
-        : (labelWordByShape.get(shapeOf(word)) ?? word),
-    );
+/** Words that make a longer label of the one that they precede, as in "Due Date". */
+const QUALIFIER = 'Date of|Patient|Due|Birth|Order|Member|Group|Account|Invoice|Service|Our|Your';
+const OPENS_PHRASE = raw`(?:^\W*(?:\d{1,2}[a-z]?[,)]? |[a-z][.)]? )?|(?<=(?:^| )\d{1,2}[a-z]?\. ))`;
+const FOLLOWS_A_VALUE = raw`(?:(?<=[:\d|].* )(?<!(?:${QUALIFIER}) )|(?<=[[(]))`;
+const ANY_LABEL = /^\p{L}[\p{L} .'/#()-]{0,34}:(\s|$)/u;
+const NEXT_LABEL = new RegExp(
+  raw`\s(\|\s|((${QUALIFIER}|${QUALIFIER.toUpperCase()}) )?\p{Lu}[\p{L}.'/-]*( (#|ID|No\.?))?:(\s|$))`,
+  'u',
+);
 
 /** A label opens its phrase, or else it has a colon or a number sign to show what it is. */
 export function compileLabel(wording) {
-  for (const word of wording.match(/[a-z]{4,}/g) ?? []) {
-    labelWords.add(word);
-    labelWordByShape.set(shapeOf(word), word);
-  }
-  const label = String.raw`(?:${wording})(?![a-z'])(?: ?\([^)\d]*(?:\d\d)?\))?`;
-  const separator = String.raw`(?<separator>[\s.:;,#|=–—-]*)`;
+  const label = raw`(?:${wording})(?![a-z]|'s)(?: ?\([^)\d]*(?:\d\d)?\))?`;
+  const separator = raw`[\s.:;,'#|=–—-]*`;
   return new RegExp(
-    `(?:${ITEM_NUMBER}${label}|(?<=[^a-z] |[[(])${label}(?= ?[:#.])|(?<= )(?<inner>${label})(?= ?[:#]))${separator}`,
+    `(?:${OPENS_PHRASE}${label}|${FOLLOWS_A_VALUE}${label}(?= ?[:#]))${separator}`,
+    'i',
   );
 }
 
-const isLabel = (phrase) => ANY_LABEL.test(phrase.text);
 const isHeading = ({ text }) => isShouted(text) && wordCount(text) <= 4 && !/\d/.test(text);
-const upToNextLabel = (text) => text.slice(0, text.match(NEXT_LABEL)?.index);
+const isLabel = (page, phrase) =>
+  ANY_LABEL.test(phrase.text) || /^\p{Ll}[\p{L} ]{0,24}:$/u.test(nextLine(page, phrase)?.text);
+const upToNextLabel = (text) =>
+  ANY_LABEL.test(text) && wordCount(text.split(':')[0]) < 3
+    ? text
+    : text.slice(0, text.match(NEXT_LABEL)?.index);
 
 const toTheRight = (page, label) =>
   page.phrases
@@ -51,95 +40,94 @@ const toTheRight = (page, label) =>
     .sort((a, b) => a.left - b.left)[0];
 
 function beneath(page, label) {
-  const slack = 2 * label.size;
-  const isInColumn = (phrase) => phrase.left < label.right + slack && phrase.right > label.left;
-  return page.phrases.find(
-    (phrase) =>
-      phrase.top > label.bottom - 2 &&
-      phrase.top - label.bottom < 3.2 * Math.max(label.size, phrase.size) &&
-      isInColumn(phrase),
-  );
+  const isJustBelow = (phrase) =>
+    phrase.top > label.bottom - 2 &&
+    phrase.top - label.bottom < 3.2 * Math.max(label.size, phrase.size);
+  const within = (indent) => (phrase) =>
+    phrase.left < label.right + indent && phrase.right > label.left;
+  const candidates = page.phrases.filter(isJustBelow);
+  return candidates.find(within(0)) ?? candidates.find(within(2 * label.size));
 }
 
 /** The lines that a long value wraps on to. */
-function wrappedLines(page, first) {
-  const lines = [];
-  for (let line = first; lines.length < MAX_WRAPPED_LINES;) {
-    const next = page.phrases.find((phrase) => isNextLine(line, phrase));
-    if (!next || isLabel(next) || isHeading(next) || /^\d[.)] /.test(next.text)) break;
-    const isUnfinished = /(,|\b(and|or|of|for|with|to|the|in|by|an?))$/.test(line.text);
-    if (!isUnfinished && !/^[\p{Ll}(]/u.test(next.text)) break;
-    lines.push(next.text);
-    line = next;
-  }
-  return lines;
+function wrappedLines(page, line, room = MAX_WRAPPED_LINES) {
+  const next = room > 0 && nextLine(page, line);
+  if (!next || isLabel(page, next) || isHeading(next) || /^\d[.)] /.test(next.text)) return [];
+  const isUnfinished = /(,|\b(and|or|of|for|with|to|the|in|by|an?))$/.test(line.text);
+  if (!isUnfinished && !/^[\p{Ll}(]/u.test(next.text)) return [];
+  return [next.text, ...wrappedLines(page, next, room - 1)];
 }
 
-function textFrom(page, phrase, start, { wraps }) {
-  const rest = phrase.text.slice(start).replace(/^[:|#] ?/, '');
+function readFrom(page, phrase, start, kind) {
+  if (phrase.confidence < MIN_CONFIDENCE) return undefined;
+  const rest = phrase.text.slice(start).replace(/^[:|#"'] ?/, '');
   const own = upToNextLabel(rest);
-  return wraps && own === rest ? [own, ...wrappedLines(page, phrase)].join(' ') : own;
+  const wrapped = kind.wraps && own === rest ? wrappedLines(page, phrase) : [];
+  return kind.read([own, ...wrapped].join(' '));
 }
 
-/** A value follows its label, or sits in the next cell to the right, or in the one beneath. */
-function valueFor(page, phrase, match, field) {
-  const { separator, inner } = match.groups;
+const wordIndexAt = (phrase, offset) => wordCount(phrase.text.slice(0, offset)) - 1;
+
+/** "Patient: Ann Lee", "PATIENT Ann Lee" and a filled-in blank are labelled. A sentence is not. */
+function isSetApart(phrase, match) {
   const end = match.index + match[0].length;
-  const isMarked = /[:#|]/.test(match[0]);
-  // In "Due Date: …" the word "Date" ends a longer label. After a value, it starts its own.
-  if (inner && !/[:\d]/.test(phrase.text.slice(0, match.index))) return undefined;
-  if (inner && phrase.text.slice(0, end).match(NEXT_LABEL)?.[2]?.length && !inner.includes(' '))
-    return undefined;
-
-  if (end < phrase.text.length) {
-    const rest = phrase.text.slice(end);
-    const isPlainlyAValue = isMarked || /[.;–—-] /.test(separator) || !field.isWordy;
-    if (!isPlainlyAValue && !(isShouted(phrase.text.slice(0, end)) && !isShouted(rest)))
-      return undefined;
-    return phrase.confidence >= MIN_CONFIDENCE && field.read(textFrom(page, phrase, end, field));
-  }
-
-  const [right, below] = [toTheRight(page, phrase), beneath(page, phrase)];
-  const cells =
-    field.isWordy && isInHeaderRow(page, phrase, right, below) ? [below] : [right, below];
-  return cells
-    .filter((cell) => cell && cell.confidence >= MIN_CONFIDENCE && !isLabel(cell))
-    .map((cell) => field.read(textFrom(page, cell, 0, field)))
-    .find(Boolean);
+  const rest = phrase.text.slice(end);
+  if (/[:#|]|[.;–—-] $/.test(match[0])) return true;
+  if (!/^[\p{Lu}\d]/u.test(rest)) return false;
+  const at = wordIndexAt(phrase, end);
+  const gap = at > 0 ? phrase.words[at].left - phrase.words[at - 1].right : 0;
+  return (
+    gap > 0.7 * phrase.size || /name $/i.test(match[0]) || (isShouted(match[0]) && !isShouted(rest))
+  );
 }
 
 /** True when what stands to the right of a label is another column, and not its value. */
 function isInHeaderRow(page, label, right, below) {
-  if (!right || !below || isLabel(below)) return false;
-  if (right.left - label.right > 0.28 * page.width) return true;
+  if (!right || !below || isLabel(page, below)) return false;
+  if (isFormWording(right.text) || right.left - label.right > 0.28 * page.width) return true;
   if (label.text.endsWith(':')) return false;
   const looksAlike = isShouted(label.text) && isShouted(right.text) && !isShouted(below.text);
-  return (
-    looksAlike ||
-    (below.size > 1.12 * Math.max(label.size, right.size) && isCapitalized(right.text))
-  );
+  const isSmallPrint = below.size > 1.12 * Math.max(label.size, right.size);
+  return looksAlike || (isSmallPrint && isCapitalized(right.text));
+}
+
+/** A value follows its label, or sits in the next cell to the right, or in the one beneath. */
+function valueFor(page, phrase, match, kind) {
+  const end = match.index + match[0].length;
+  if (end < phrase.text.length) {
+    return (!kind.isWordy || isSetApart(phrase, match)) && readFrom(page, phrase, end, kind);
+  }
+
+  const label = { ...phrase, left: phrase.words[wordIndexAt(phrase, match.index)].left };
+  const [right, below] = [toTheRight(page, label), beneath(page, label)];
+  const valueIn = (cell) => cell && !isLabel(page, cell) && readFrom(page, cell, 0, kind);
+  const headsAColumn = kind.fillsColumns && below && valueIn(beneath(page, below));
+  const mayBeBeside = !kind.isWordy || !isInHeaderRow(page, label, right, below);
+  return (mayBeBeside && valueIn(right)) || (!headsAColumn && valueIn(below));
 }
 
 /** Every value on a page that carries this label, in reading order. */
-export function labelledValues(page, label, field) {
+export function labelledValues(page, label, kind) {
   return page.phrases.flatMap((phrase) => {
-    const match = respell(phrase.text).match(label);
-    return (match && valueFor(page, phrase, match, field)) || [];
+    const match = phrase.text.match(label);
+    return (match && valueFor(page, phrase, match, kind)) || [];
   });
 }
 
-/** Whatever a page sets out as "Label: value", for papers that we know nothing else about. */
+/** Whatever a page sets out as "Label: value", for papers that we know little else about. */
 export function labelledPairs(page) {
   return page.phrases
-    .filter((phrase) => phrase.confidence >= 85 && isLabel(phrase))
+    .filter((phrase) => phrase.confidence >= 85 && ANY_LABEL.test(phrase.text))
     .flatMap((phrase) => {
       const [label] = phrase.text.split(':');
       const right = toTheRight(page, phrase);
-      const beside = right && !isLabel(right) && right.left - phrase.right < 0.2 * page.width;
+      const isBeside =
+        right && !isLabel(page, right) && right.left - phrase.right < 0.2 * page.width;
       const value = upToNextLabel(
-        phrase.text.slice(label.length + 1).trim() || (beside ? right.text : ''),
+        phrase.text.slice(label.length + 1).trim() || (isBeside ? right.text : ''),
       );
-      const isShort = wordCount(label) <= 4 && value.length > 1 && wordCount(value) <= 7;
-      return isShort && /^\p{Lu}/u.test(label) ? { label, value } : [];
+      const isShort = wordCount(label) <= 4 && value.length > 1 && wordCount(value) <= 5;
+      const isName = /^\p{Lu}/u.test(label) && isCapitalized(value) && !value.includes(': ');
+      return isShort && isName ? { label, value } : [];
     });
 }

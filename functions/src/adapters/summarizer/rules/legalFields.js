@@ -1,6 +1,7 @@
+import { captioned } from './caption.js';
 import { casedProse, field, KINDS, lines, NUMBER, prose } from './fieldKinds.js';
 import { listOf } from './text.js';
-import { DATE, MONEY, TIME } from './values.js';
+import { DATE, MONEY, PERSON, TIME } from './values.js';
 
 const { date, identifier, moment, money, name, person, words } = KINDS;
 const { raw } = String;
@@ -9,23 +10,19 @@ const PARTY = raw`${PARTY_WORD}(?: (?:(?:of|the|&|de) )*${PARTY_WORD}){0,7}(?:, 
 const BETWEEN = '(?:[Bb]etween|BETWEEN|among):? (?:the )?';
 const MOMENT = `${DATE}(?:,? (?:at )?${TIME})?`;
 
-/** In a court's caption a party's name stands above its role, or just before it. */
-const captioned = (roles) =>
-  lines`^(?:vs?\.? )?(\p{Lu}[^\n]{2,70}?)(?:,\s(?:an?|et al)\b[^\n]*(?:\n\p{Ll}[^\n]*)?)?[,.; )]*\s+(?:${roles}|${roles.toUpperCase()})(?:\(s\)|[sS])?[,.;]?(?: ?\).*| vs?\.?)?$`;
-
 export const CONTRACT = {
   firstParty: field(
     'Party',
     name,
     casedProse`${BETWEEN}(?!Part)(${PARTY})`,
-    listOf`(seller|landlord|lessor|employer|licensor|lender|owner|vendor|provider|company|disclosing party)s?( name)?`,
+    listOf`(seller|landlord|lessor|employer|licensor|lender|owner|vendor|provider|company|disclosing party|first party|party [a1])s?( name)?`,
   ),
   secondParty: field(
     'Other party',
     name,
     casedProse`${BETWEEN}.{3,320}?[)"],? (?:and|AND):? (?:the )?(${PARTY})`,
     casedProse`${BETWEEN}.{3,220}? (?:and|AND):? (?:the )?(${PARTY})`,
-    listOf`(buyer|purchaser|tenant|lessee|employee|licensee|borrower|client|customer|contractor|receiving party)s?( name)?`,
+    listOf`(buyer|purchaser|tenant|lessee|employee|licensee|borrower|client|customer|contractor|receiving party|second party|party [b2])s?( name)?`,
   ),
   effectiveDate: field(
     'Effective date',
@@ -44,7 +41,7 @@ export const CONTRACT = {
     'Price',
     money,
     listOf`(total )?(purchase|sales?|contract) (price|amount|sum), (total )?fee`,
-    prose`\b(?:purchase price|sales? price|fee|salary|sum|compensation|promise to pay)\b[^.$]{0,70}(?=\$)(${MONEY})`,
+    prose`\b(?:purchase price|sales? price|(?<!late )fee|salary|sum|compensation|promise to pay)\b[^.$]{0,70}(?=\$)(${MONEY})`,
   ),
   rent: field(
     'Rent',
@@ -110,5 +107,6 @@ export const LEGAL = {
     listOf`(assigned |presiding )?judge`,
     casedProse`\b(?:Honorable|Hon\.|Judge) (\p{Lu}.{3,40})`,
   ),
+  declarant: field('Made by', person, casedProse`(?:^| )[I|], (${PERSON}),`),
   agency: field('Agency', name, listOf`agency(?= ?:)`),
 };

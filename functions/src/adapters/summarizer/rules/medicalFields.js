@@ -34,6 +34,7 @@ export const MEDICAL = {
     person,
     listOf`(attending|ordering|treating|rendering|requesting)( ${CLINICIAN})?, ${CLINICIAN}('s)?( name)?,
       (ordered|seen|(electronically )?signed|dictated|read) by, pathologist|radiologist|surgeon|author`,
+    casedProse`[Ss]igned by (${PERSON}.{0,8})`,
     namedClinician,
   ),
   serviceDate: field(
@@ -94,8 +95,9 @@ export const MEDICAL = {
   referredBy: field(
     'Referred by',
     name,
-    listOf`(referring|requesting) ${CLINICIAN}('s)?( name)?, referred by|referral from|referrer, pcp|primary care ${CLINICIAN}`,
-    casedProse`(?:Sincerely|[Rr]egards|truly|Respectfully),? (${PERSON}?${CREDENTIALS})`,
+    listOf`(referring|requesting) ${CLINICIAN}('s)?( name)?, referred by|referral from|referrer, pcp|(primary care|ordering) ${CLINICIAN}`,
+    casedProse`(?:Sincerely|[Rr]egards|truly|Respectfully)[,.]? (${PERSON}?${CREDENTIALS})`,
+    listOf`${CLINICIAN}( name)?, (electronically )?signed by`,
   ),
   referredTo: field(
     'Referred to',
@@ -134,14 +136,14 @@ export const MEDICAL = {
     'Quantity',
     count,
     listOf`(quantity|qty)( prescribed)?, dispense|disp`,
-    prose`\b(?:qty|quantity|disp(?:ense)?)\W{1,4}(\d.{0,12})`,
+    lines`\b(?:Qty|QTY|[Qq]uantity|[Dd]isp(?:ense)?)[ .:#]{1,4}(\d.*)`,
   ),
   refills: field(
     'Refills',
     count,
     listOf`(number of |authorized )?refills?( authorized| remaining| allowed)?`,
-    prose`\brefills?\W{1,3}(\d+|none)\b`,
-    prose`\b(\d+) refills?\b`,
+    lines`\b(?:[Rr]efills?|REFILLS?)(?::| x) ?(.+)`,
+    lines`\b(\d+) refills?\b`,
   ),
   prescriber: field(
     'Prescriber',

@@ -1,4 +1,4 @@
-import { isNextLine, sharesRow } from '../ocr/layout.js';
+import { isNextLine, nextLine, sharesRow } from '../ocr/layout.js';
 import { casedProse, field, KINDS, lines } from './fieldKinds.js';
 import { anyOf, essenceOf, listOf, wordCount } from './text.js';
 import { bodySize, headlinesOf } from './title.js';
@@ -23,6 +23,8 @@ const CONTACT_DETAILS = new RegExp(
   'i',
 );
 const QUALIFIED = new RegExp(CREDENTIALS);
+
+const hasContactDetails = (line) => Boolean(line) && CONTACT_DETAILS.test(line.text);
 
 const namedSender = field('From', KINDS.name, listOf`from|sender|sent by`);
 const payee = field(
@@ -57,8 +59,8 @@ function letterhead(page, title) {
 
   const candidates = headlinesOf(page).flatMap((headline) => {
     const depth = (headline.top - firstTop) / page.height;
-    const below = page.phrases.find((phrase) => isNextLine(headline.last, phrase));
-    const name = readName(withSecondLine(headline, below));
+    const below = nextLine(page, headline.last);
+    const name = readName(withSecondLine(headline, below).replace(/^in the /i, ''));
     if (!name || depth > LETTERHEAD_DEPTH || headline.confidence < 60) return [];
     const isTitle = title && essenceOf(headline.text).includes(essenceOf(title.text));
     const isDetail =
@@ -69,12 +71,24 @@ function letterhead(page, title) {
     const score =
       Math.min(headline.size / body, 1.8) +
       (isKnownForm ? 1.6 : 0) +
-      (CONTACT_DETAILS.test(below?.text) ? 0.9 : 0) -
+      ([below, below && nextLine(page, below)].some(hasContactDetails) ? 0.9 : 0) -
       4 * depth;
     return { name, score };
   });
   const [best] = candidates.sort((a, b) => b.score - a.score);
   return best?.score >= CONVINCING_SCORE ? best.name : undefined;
+}
+
+/** A name over an address further down, as at the foot of a form. */
+function signatureBlock(page) {
+  const line = page.phrases.findLast(
+    (phrase) =>
+      phrase.top > page.height / 2 &&
+      (ORGANIZATION.test(phrase.text) || QUALIFIED.test(phrase.text)) &&
+      hasContactDetails(nextLine(page, phrase)) &&
+      readName(phrase.text),
+  );
+  return line && readName(line.text);
 }
 
 /** Who sent a fax: as its cover says, else by its letterhead, else whoever wrote or signed it. */
@@ -91,6 +105,7 @@ export function findSender({ cover, pages, title, facts, stationName }) {
     facts.agency ??
     signer.find(pages) ??
     stationName ??
+    signatureBlock(pages.at(-1)) ??
     null
   );
 }

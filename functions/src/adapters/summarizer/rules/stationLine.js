@@ -1,7 +1,7 @@
 import { layOut, sharesRow } from '../ocr/layout.js';
 import { DATE, name as readName } from './values.js';
 
-const BAND_HEIGHT = 80;
+const BAND_HEIGHT = 110;
 const CLOCK = /\b\d{1,2}:\d\d(:\d\d)?( ?[AP]M)?( (UTC|GMT|[A-Z]{1,2}[SD]T))?/i;
 const NOT_THE_NAME = new RegExp(
   String.raw`${DATE}|${CLOCK.source}|\bto:.*|\b(from|fax|page|p|pg|of)\b[.:]?|[+(]*\d[\d ()/.-]*|[|·•]`,

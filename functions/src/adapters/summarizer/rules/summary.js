@@ -1,15 +1,10 @@
 import { MAX_SUMMARY_LENGTH } from '@faxwren/domain/triage.js';
-import {
-  anyOf,
-  capitalize,
-  isCapitalized,
-  sentenceCase,
-  sentencesOf,
-  shorten,
-  wordCount,
-} from './text.js';
+import { anyOf, capitalize, sentenceCase, sentencesOf, shorten, wordCount } from './text.js';
 
+const TOO_SHORT = 16;
 const BOILERPLATE = anyOf`confidential\w*, intended recipient, in error, privileged, prohibited, any questions, all rights`;
+
+const FORM_ITEM = /^\d+\W+[A-Z]{3}|: /;
 
 /** The text with its values filled in, or nothing if one of them is missing. */
 const given = (strings, ...values) =>
@@ -20,25 +15,37 @@ const sentence = (...parts) => {
   return text && capitalize(/[.!?…]$/.test(text) ? text : `${text}.`);
 };
 
-/** The first full sentence that was read with confidence and says something. */
-function openingSentence(pages) {
-  const isProse = (line) => wordCount(line) >= 6 && !isCapitalized(line) && !line.includes(':');
-  const doubtful = new Set(
-    pages.flatMap((page) => page.phrases.filter((at) => at.confidence < 85).map((at) => at.text)),
-  );
-  return pages
-    .flatMap((page) => page.text.split('\n\n'))
+const isProse = (text) =>
+  wordCount(text) >= 5 && (text.match(/(^| )\p{Ll}/gu) ?? []).length >= 0.4 * wordCount(text);
+
+/** The first full sentence of a page that says something, and was read with confidence. */
+function openingSentence(page) {
+  const doubtful = page.phrases
+    .flatMap((phrase) => phrase.words)
+    .filter((word) => word.confidence < 60 && word.text.length > 3)
+    .map((word) => word.text);
+  const opensProse = (line) => isProse(line) && /^[A-Z\d]/.test(line) && !FORM_ITEM.test(line);
+  return page.text
+    .split('\n\n')
     .flatMap((column) => {
       const lines = column.split('\n');
-      const start = lines.findIndex((line) => isProse(line) && /^[A-Z\d]/.test(line));
-      return start < 0 || doubtful.has(lines[start])
-        ? []
-        : sentencesOf(lines.slice(start).join(' '))[0];
+      const start = lines.findIndex(opensProse);
+      return start < 0 ? [] : sentencesOf(lines.slice(start).join(' '))[0];
     })
-    .find((text) => wordCount(text) >= 5 && !BOILERPLATE.test(text));
+    .filter((text) => !text.split(' ').some((word) => doubtful.includes(word)))
+    .find((text) => isProse(text) && !BOILERPLATE.test(text) && !/ \w$|,$/.test(text));
 }
 
-// An Inbox row shows about 45 characters, so each opens with what matters most.
+/** All there is to say of a page with no sentences and no known fields, such as a table. */
+const firstLines = (page, title) =>
+  page.phrases
+    .filter(({ text, confidence }) => confidence > 80 && text !== title?.text)
+    .sort((a, b) => (wordCount(b.text) > 1) - (wordCount(a.text) > 1))
+    .slice(0, 3)
+    .map(({ text }) => sentence(text))
+    .join(' ');
+
+// An Inbox row shows only the first words, so each opens with what matters most.
 const SENTENCES = {
   referral: (facts, { opening }) => [
     sentence(
@@ -123,10 +130,12 @@ export function writeSummary({ category, title, facts, message, pages }) {
   const fitsCategory = title && [category, null].includes(title.category);
   const sentences = SENTENCES[category](facts, {
     title: fitsCategory ? sentenceCase(title.text) : undefined,
-    opening: message ?? openingSentence(pages),
+    opening: message ?? openingSentence(pages[0]),
   });
-  const firstLines = pages[0].phrases.filter((phrase) => phrase.confidence > 80).slice(0, 3);
+  const written = sentences.filter(Boolean).join(' ');
   const summary =
-    sentences.filter(Boolean).join(' ') || firstLines.map(({ text }) => sentence(text)).join(' ');
-  return shorten(summary, MAX_SUMMARY_LENGTH);
+    written.length < TOO_SHORT
+      ? `${written} ${firstLines(pages[0], fitsCategory && title)}`
+      : written;
+  return shorten(summary.trim(), MAX_SUMMARY_LENGTH);
 }

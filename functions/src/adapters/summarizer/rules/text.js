@@ -50,7 +50,7 @@ export function nameCase(name) {
 
 export function sentenceCase(heading) {
   const keepsCase = (word) =>
-    isShouted(heading) ? isAbbreviation(word) : /^.+\p{Lu}/u.test(word) || /\d/.test(word);
+    isShouted(heading) ? isAbbreviation(word) : /\p{L}\p{Lu}/u.test(word) || /\d/.test(word);
   const words = heading.split(' ').map((word) => (keepsCase(word) ? word : word.toLowerCase()));
   return capitalize(words.join(' '));
 }

@@ -75,7 +75,10 @@ export function headlinesOf(page) {
         phrase.top - last.bottom < phrase.size,
     );
     if (continued)
-      Object.assign(continued, { text: `${continued.text} ${phrase.text}`, last: phrase });
+      Object.assign(continued, {
+        text: `${continued.text.replace(/\.$/, '')} ${phrase.text}`,
+        last: phrase,
+      });
     else headlines.push({ ...phrase, last: phrase });
   }
   return headlines;

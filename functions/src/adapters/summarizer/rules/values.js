@@ -32,13 +32,20 @@ const FORM_WORD = anyOf`name, date, dob, d\.o\.b, birth, sex, gender, age, mrn, 
   telephone, fax, e-?mail, address, number, information, info, details?, signature, patient, account,
   acct, diagnosis, total, amount, description, quantity, qty, page, pages, ssn, zip, subject,
   demographics, history, instructions, notes?, report, summary, form, copy, portal, status, type,
-  relationship, signed, title, male, female, invoice, terms, (ship|bill|sold|remit) to`;
+  relationship, signed, refills?, directions, male, female, invoice, terms, (ship|bill|sold|remit) to`;
+
+const FORM_WORDS = new RegExp(FORM_WORD, 'gi');
+
+/** True for text such as "Date" or "Qty Refills", which is all label and no value. */
+export const isFormWording = (text) =>
+  !/[\p{L}\d]{3}/u.test(text.replace(FORM_WORDS, '')) && FORM_WORD.test(text);
 
 const startOf = (source, flags = 'i') => {
   const pattern = new RegExp(`^(?:${source})`, flags);
   return (text) => text.match(pattern)?.[0];
 };
-const trimEnd = (text) => text.replace(/[\s,;:(|/–—-]+$|(?<!\b(?:inc|ltd|co|corp|\w))\.$/i, '');
+const trimEnd = (text) =>
+  text.replace(/[\s,;:(|/–—-]+$/, '').replace(/(?<!\b(?:inc|ltd|co|corp|\w))\.$/i, '');
 const before = (text, pattern) => text.slice(0, text.match(pattern)?.index);
 
 const dateAtStart = startOf(DATE);
@@ -56,10 +63,8 @@ export const money = (text) =>
   moneyAtStart(text.replace(/^(is |of )?\(?(usd|cad|us)?\)?:? ?/i, ''))?.replace(' ', '');
 
 export const count = startOf(
-  raw`(?:\d{1,4}(?![\d/-])(?: ?(?:tablets?|tabs?|capsules?|caps?|ml|g|pens?|vials?|inhalers?)\b)?|none|zero|prn)`,
+  raw`(?:\d{1,4}(?![\d/-])(?: ?(?:tablets?|tabs?|capsules?|caps?|ml|g|pens?|vials?|inhalers?)\b)?|none|zero|prn)(?! ?[a-z]+\b(?!:))`,
 );
-
-export const phone = startOf(raw`(?:\+?1[ .-]?)?\(?\d{3}\)?[ .-]{0,2}\d{3}[ .-]?\d{4}`);
 
 const codeAtStart = startOf(
   raw`(?:[A-Z]{1,4} (?=\d))?\w(?:[\w:/.–-]*\w)?(?: [A-Z]{2} \d+| \d{3,6}\b(?![/.-]))*`,
@@ -79,11 +84,16 @@ export function person(text) {
   return found && !/^(last|first)\b/i.test(found) ? nameCase(trimEnd(found)) : undefined;
 }
 
+const END_OF_NAME = / [(|<–—-] ?|,? #?\d{2}|, an? | \S+@| (phone|tel|fax|npi|dob)\b/i;
+
 /** A person or an organization. */
 export function name(text) {
-  const found = trimEnd(before(before(text, FORM_WORD), / [(|<–—-] ?|,? \d{2}|, an? | \S+@/));
-  const isName = /^\p{L}.*\p{L}{2}/u.test(found) && wordCount(found) <= 9 && isCapitalized(found);
-  return isName && !found.includes(':') ? nameCase(found) : undefined;
+  const found = trimEnd(before(text, END_OF_NAME));
+  const lastWord = found.split(' ').at(-1);
+  const isName = /^\p{L}.*\p{L}{2}/u.test(found) && wordCount(found) <= 10 && isCapitalized(found);
+  const isLabel =
+    found.includes(':') || isFormWording(lastWord) || /^(for|of|to|by)$/i.test(lastWord);
+  return isName && !isLabel ? nameCase(found) : undefined;
 }
 
 export const address = (text) => (/^\d+\w? \w+.* \w/.test(text) ? trimEnd(text) : undefined);
