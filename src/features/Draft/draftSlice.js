@@ -129,7 +129,11 @@ export const draftSlice = createSlice({
     },
     /** The user knows that this draft went out, and wants to send it once more. */
     draftReissued({ current }, { payload: sendId }) {
-      Object.assign(current, { sendId, isUnconfirmed: false });
+      Object.assign(current, { sendId, isUnconfirmed: false, coverFile: null });
+      // The server is erasing the sent fax's sources, so these must go up under other ids.
+      const ids = new Map(current.sources.map(({ id }, at) => [id, `${sendId}-${at}`]));
+      for (const source of current.sources) source.id = ids.get(source.id);
+      for (const page of current.pages) page.sourceId = ids.get(page.sourceId);
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),

@@ -1,5 +1,6 @@
 import { coverSheetSchema, idSchema } from '@faxwren/domain/sendingSchemas.js';
 import { z } from 'zod';
+import { filesOf } from './selectors';
 
 const fileSchema = z.looseObject({ id: idSchema, path: z.string(), byteCount: z.int() });
 
@@ -25,7 +26,7 @@ export async function loadDraft({ files, privateStorage }, uid) {
   const text = await privateStorage.getItem(keyOf(uid));
   if (!text) return null;
   const draft = draftSchema.parse(JSON.parse(text));
-  const used = [draft.coverFile, ...draft.sources].filter(Boolean);
+  const used = filesOf(draft);
 
   // An address lasts for one run of the app. A file that has gone is reported when it is uploaded.
   for (const file of used.filter(({ drawnBy }) => drawnBy === 'image')) {

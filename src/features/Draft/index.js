@@ -24,3 +24,4 @@ export {
   removeSource,
   setPageCorners,
 } from './sourceThunks';
+export { uploadSource } from './uploads';

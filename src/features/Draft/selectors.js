@@ -12,6 +12,8 @@ const selectPages = (state) => selectDraft(state).pages;
 const selectHasCover = (state) => selectDraft(state).hasCover;
 const selectCoverBytes = (state) => selectDraft(state).coverFile?.byteCount ?? 0;
 
+export const filesOf = ({ coverFile, sources }) => (coverFile ? [coverFile, ...sources] : sources);
+
 export function selectHasDraft(state) {
   const { sources, hasCover, cover } = selectDraft(state);
   return sources.length > 0 || hasCover || Boolean(cover?.message);

@@ -1,7 +1,8 @@
+import { t } from 'i18next';
 import { selectUid } from '../Session/sessionSlice';
-import { coverPrinted, sendRefused, sendStarted, sourceCounted } from './draftSlice';
+import { coverPrinted, fileRefused, sendRefused, sendStarted, sourceCounted } from './draftSlice';
 import { draftThunk } from './draftThunk';
-import { selectDraft } from './selectors';
+import { filesOf, selectDraft } from './selectors';
 import { refuseFile } from './sourceThunks';
 import { isVerdictOnFile, uploadSource } from './uploads';
 
@@ -19,7 +20,11 @@ export const planOf = (pages) =>
 const uploadForRendering = (source, options) => async (dispatch, _, ports) => {
   try {
     const { pageCount } = await uploadSource(ports, source, options);
-    dispatch(sourceCounted({ id: source.id, pageCount }));
+    if (source.kind === 'cover' || pageCount === source.pageCount) return;
+    // A recount brings back pages that were deleted, so the user has to look again.
+    const { id, name } = source;
+    dispatch(sourceCounted({ id, pageCount }));
+    dispatch(fileRefused({ id, name, message: t('send:sources.recounted') }));
   } catch (error) {
     if (source.kind !== 'cover' && isVerdictOnFile(error)) dispatch(refuseFile(source, error));
     if (source.kind === 'cover' && error.code === 'file_missing') dispatch(coverPrinted(null));
@@ -34,8 +39,8 @@ export const requestRendering = draftThunk(
     const { renderingId, missingSourceIds } = await backend.call('startRendering', request);
     if (renderingId) return renderingId;
 
-    const { sources, coverFile } = selectDraft(getState());
-    const missing = [coverFile, ...sources].filter((file) => missingSourceIds.includes(file?.id));
+    const files = filesOf(selectDraft(getState()));
+    const missing = files.filter(({ id }) => missingSourceIds.includes(id));
     const totalBytes = missing.reduce((sum, source) => sum + source.byteCount, 0);
     let doneBytes = 0;
     for (const source of missing) {

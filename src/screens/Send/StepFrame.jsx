@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Dialog, SendFrame, SkeletonList } from '../../components';
-import { discardDraft, selectHasDraft, selectIsDraftLoaded } from '../../features/Draft';
+import {
+  discardDraft,
+  selectDraft,
+  selectHasDraft,
+  selectIsDraftLoaded,
+} from '../../features/Draft';
 
 const STEP_SCREENS = ['SendSources', 'SendOrder', 'SendRecipient'];
 
@@ -14,6 +19,7 @@ export function StepFrame({ step, title, ...body }) {
   const dispatch = useDispatch();
   const isLoaded = useSelector(selectIsDraftLoaded);
   const hasDraft = useSelector(selectHasDraft);
+  const isUnconfirmed = useSelector((state) => selectDraft(state).isUnconfirmed);
   const [isClosing, setClosing] = useState(false);
 
   // By name, since a reloaded page has no earlier step beneath it.
@@ -47,7 +53,7 @@ export function StepFrame({ step, title, ...body }) {
         <Dialog
           icon="document-text-outline"
           title={t('draft.closeTitle')}
-          message={t('draft.closeMessage')}
+          message={t(isUnconfirmed ? 'draft.closeUnconfirmed' : 'draft.closeMessage')}
           onClose={() => setClosing(false)}
           actions={[
             { label: t('draft.discard'), variant: 'secondary', onPress: discard },

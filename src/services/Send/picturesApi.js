@@ -1,6 +1,7 @@
-import { warpPage } from '@faxwren/domain/scan/warp.js';
+import { scanThumbnail } from '@faxwren/domain/scan/thumbnail.js';
 import { Mutex } from 'async-mutex';
-import { uploadSource } from '../../features/Draft/uploads';
+import { filesOf, selectDraft, uploadSource } from '../../features/Draft';
+import { AppError } from '../../utils/errors';
 import { api } from '../api';
 import { portCall } from '../endpoints';
 
@@ -13,7 +14,7 @@ const PAGE_SHARE = 0.65;
 
 async function straightened({ images }, { source, corners, width }) {
   const photo = await images.pixels(source.uri, Math.round(width / PAGE_SHARE));
-  return images.toDataUri(warpPage(photo, corners, { width, maxSide: 2 * width }));
+  return images.toDataUri(scanThumbnail(photo, corners, { width, maxSide: 2 * width }));
 }
 
 async function fromServer(ports, { source, pageIndex, width }) {
@@ -26,14 +27,20 @@ async function fromServer(ports, { source, pageIndex, width }) {
   return pictures[0];
 }
 
-async function pagePicture(ports, page) {
+async function pagePicture(ports, page, { getState }) {
   const { source, pageIndex, corners, width } = page;
   if (source.drawnBy === 'image') {
     return corners ? photoTurns.runExclusive(() => straightened(ports, page)) : source.uri;
   }
-  const drawn =
-    source.drawnBy === 'pdf' && (await ports.pdf.picture(source.path, { pageIndex, width }));
-  return drawn || serverTurns.runExclusive(() => fromServer(ports, page));
+  if (source.drawnBy === 'pdf') {
+    const drawn = await ports.pdf.picture(source.path, { pageIndex, width }).catch(() => null);
+    if (drawn) return drawn;
+  }
+  return serverTurns.runExclusive(() => {
+    const isInDraft = filesOf(selectDraft(getState())).some(({ id }) => id === source.id);
+    if (!isInDraft) throw new AppError('aborted');
+    return fromServer(ports, page);
+  });
 }
 
 export const picturesApi = api.injectEndpoints({

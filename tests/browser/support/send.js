@@ -55,3 +55,31 @@ export async function dragPage(page, from, to) {
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
   await page.mouse.up();
 }
+
+/** The account's faxes as the database has them. */
+export async function faxesOf({ firestoreUrl }, { uid }) {
+  const fieldFilter = { field: { fieldPath: 'userId' }, op: 'EQUAL', value: { stringValue: uid } };
+  const response = await fetch(`${firestoreUrl}:runQuery`, {
+    method: 'POST',
+    headers: { authorization: 'Bearer owner' },
+    body: JSON.stringify({
+      structuredQuery: { from: [{ collectionId: 'faxes' }], where: { fieldFilter } },
+    }),
+  });
+  const documents = (await response.json()).flatMap(({ document }) => document ?? []);
+  return documents.map(({ fields }) => ({
+    to: fields.remoteNumber.stringValue,
+    pageCount: Number(fields.pageCount.integerValue),
+  }));
+}
+
+/** The draft's own copies in the browser, as `{path, bytes}`. */
+export const draftFiles = (page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('faxwren-drafts'));
+    const store = database.transaction('files').objectStore('files');
+    const [paths, contents] = await Promise.all([store.getAllKeys(), store.getAll()].map(result));
+    return paths.map((path, at) => ({ path, bytes: contents[at] }));
+  });

@@ -1,4 +1,5 @@
 import { pickers } from '../../pickers';
+import { watchDrops } from './drops';
 import { createFiles } from './files';
 import { images } from './images';
 import { createPdf } from './pdf';
@@ -10,5 +11,5 @@ const PdfHost = () => null;
 
 export function createDocumentPorts() {
   const files = createFiles();
-  return { files, pickers, images, printer, pdf: createPdf(files), PdfHost, PdfViewer };
+  return { files, pickers, watchDrops, images, printer, pdf: createPdf(files), PdfHost, PdfViewer };
 }

@@ -20,8 +20,16 @@ export function createPdf(files) {
 
   const inTurn = (work) =>
     turns.runExclusive(async () => {
-      reader ??= (await loadPdfEngine()).createReader(files.read);
-      return withTimeout(work());
+      const { createReader, stop } = await loadPdfEngine();
+      reader ??= createReader(files.read);
+      return withTimeout(work()).catch((error) => {
+        // A file that jams the worker must not jam it for the next one.
+        if (error.code === 'timeout') {
+          stop();
+          engine = reader = null;
+        }
+        throw error;
+      });
     });
 
   return {

@@ -12,9 +12,11 @@ function startWorker() {
 
 /** pdf.js with its parser in a worker, so that no file can freeze the page. */
 export async function startPdfEngine() {
-  const worker = new PDFWorker({ port: await startWorker(), verbosity: VerbosityLevel.ERRORS });
+  const port = await startWorker();
+  const worker = new PDFWorker({ port, verbosity: VerbosityLevel.ERRORS });
   return {
     drawPage,
+    stop: () => port.terminate(),
     load: (bytes) => loadPdf(bytes, worker),
     createReader: (readFile) => createPdfReader({ readFile, worker }),
   };

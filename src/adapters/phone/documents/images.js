@@ -6,9 +6,12 @@ import { takeFile } from './files';
 
 const PIXELS_QUALITY = 0.9;
 
-/** Loading turns the image upright, and saving writes its pixels alone, with no location. */
-async function reencode(uri, scaleFor, quality) {
-  const context = ImageManipulator.manipulate(uri);
+/**
+ * `source` is a file's address or a camera's picture in memory. Loading turns it upright, and
+ * saving writes its pixels alone, with no location.
+ */
+async function reencode(source, scaleFor, quality) {
+  const context = ImageManipulator.manipulate(source);
   // A photo takes some 50 MB of native memory, too much to leave to the garbage collector.
   const held = [context];
   const render = async () => {
@@ -19,7 +22,10 @@ async function reencode(uri, scaleFor, quality) {
     let image = await render();
     const scale = scaleFor(image);
     if (scale < 1) {
-      context.resize({ width: Math.max(1, Math.round(image.width * scale)) });
+      const width = Math.max(1, Math.round(image.width * scale));
+      // Android's resize blends only neighbouring pixels, so one large step would lose thin print.
+      for (let half = image.width >> 1; half > width; half >>= 1) context.resize({ width: half });
+      context.resize({ width });
       image = await render();
     }
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });

@@ -8,5 +8,5 @@ import { clearViewedFiles } from './viewedFiles';
 
 export function createDocumentPorts() {
   clearViewedFiles();
-  return { files, pickers, images, printer, ...createPdf(), PdfViewer };
+  return { files, pickers, watchDrops: null, images, printer, ...createPdf(), PdfViewer };
 }

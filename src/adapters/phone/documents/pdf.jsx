@@ -17,6 +17,7 @@ export function createPdf() {
   let engineProps = null;
   let idleTimer;
   let lastId = 0;
+  let restarts = 0;
 
   function setEngineProps(props) {
     engineProps = props;
@@ -41,14 +42,20 @@ export function createPdf() {
     });
 
   const ask = (method, ...args) =>
-    turns.runExclusive(() => withTimeout(send({ id: ++lastId, method, args })));
+    turns.runExclusive(() =>
+      withTimeout(send({ id: ++lastId, method, args })).catch((error) => {
+        // A file that jams the web view must not jam it for the next one.
+        if (error.code === 'timeout') restarts++;
+        throw error;
+      }),
+    );
 
   function PdfHost() {
     const props = useSyncExternalStore(subscribe, () => engineProps);
     if (!props) return null;
     return (
       <View aria-hidden className="pointer-events-none absolute h-px w-px opacity-0">
-        <PdfEngine {...props} readBase64={readBase64} />
+        <PdfEngine key={restarts} {...props} readBase64={readBase64} />
       </View>
     );
   }

@@ -18,7 +18,12 @@ function Tool({ icon, label, disabled, onPress }) {
       <View className="h-12 w-12 items-center justify-center rounded-full bg-chromeRaised">
         <Icon name={icon} tone="onChrome" />
       </View>
-      <Text variant="caption" tone="onChrome" maxFontSizeMultiplier={1.3} className="text-center">
+      <Text
+        variant="caption"
+        tone="onChrome"
+        maxFontSizeMultiplier={1.2}
+        className="max-w-14 text-center"
+      >
         {label}
       </Text>
     </Touchable>

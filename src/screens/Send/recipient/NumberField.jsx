@@ -23,7 +23,8 @@ function NearMiss({ e164, onUse }) {
 
   const number = formatFaxNumber(near.e164);
   const isSwap = [...e164].filter((digit, at) => digit !== near.e164[at]).length > 1;
-  const recipient = near.name ? `${near.name}, ${number}` : number;
+  const unbroken = number.replace(' ', '\u00A0').replace('-', '-\u2060');
+  const recipient = near.name ? `${near.name}, ${unbroken}` : unbroken;
   return (
     <Notice
       tone="warning"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, ProgressBar, Section, Text, TextButton } from '../../../components';
+import { Card, Notice, ProgressBar, Section, Spinner, Text, TextButton } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { RenderedPages } from './RenderedPages';
 import { RenderingViewer } from './RenderingViewer';
@@ -35,7 +35,8 @@ function Preparing({ problem, restart, ...stage }) {
   }
   const progress = progressOf(t, stage);
   return (
-    <Card inset className="min-h-[104px] justify-center gap-3">
+    <Card inset className="min-h-40 justify-center gap-3">
+      {isOnline && <Spinner aria-hidden />}
       <Text variant="small" tone="muted" className="text-center">
         {isOnline ? progress.label : t('preview.offline')}
       </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
-import { Chip, Notice, Spinner, Touchable } from '../../../components';
+import { Chip, Notice, Spinner, Text, Touchable } from '../../../components';
 import { useRenderingPicturesQuery } from '../../../services/Send/renderingsApi';
 
 const WARNINGS = ['blank', 'dark'];
@@ -36,7 +36,7 @@ export function RenderedPages({ rendering, onEnlarge }) {
           <Touchable
             key={at}
             aria-label={t('preview.enlargePage', { number: at + 1 })}
-            className={`h-[104px] w-20 justify-center overflow-hidden rounded-lg bg-paper ${warning ? 'border-2 border-warning' : 'border border-outline/40'}`}
+            className={`h-[134px] w-[104px] justify-center overflow-hidden rounded-lg bg-paper ${warning ? 'border-2 border-warning' : 'border border-outline/40'}`}
             onPress={() => onEnlarge(at + 1)}
           >
             {pictures && (
@@ -51,6 +51,9 @@ export function RenderedPages({ rendering, onEnlarge }) {
           </Touchable>
         ))}
       </ScrollView>
+      <Text variant="caption" tone="muted" className="-mt-1">
+        {t('preview.header')}
+      </Text>
       {error && !isFetching && (
         <Notice
           tone="danger"

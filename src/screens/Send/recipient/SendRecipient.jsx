@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectDraft, selectNeedsAttention } from '../../../features/Draft';
+import { CostSummary } from '../CostSummary';
 import { CoverFailure } from '../DraftProblems';
 import { StepFrame } from '../StepFrame';
 import { useFaxPages } from '../useFaxPages';
@@ -63,6 +64,7 @@ function RecipientStep({ navigation }) {
       <NumberField ref={numberField} isRequired={hasTried} editable={!isSending} />
       <RecentRecipients />
       {retryCover ? <CoverFailure onRetry={retryCover} /> : <Preview {...preparation} />}
+      <CostSummary pageCount={pages.length} />
     </StepFrame>
   );
 }

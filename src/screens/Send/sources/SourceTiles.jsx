@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -23,12 +23,16 @@ export function SourceTiles() {
   const { t } = useTranslation('send');
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { pdf, pickers } = usePorts();
+  const { pdf, pickers, watchDrops } = usePorts();
 
   // pdf.js loads while the user is still choosing a file.
   useEffect(() => {
     pdf.warmUp();
   }, [pdf]);
+
+  useFocusEffect(
+    useCallback(() => watchDrops?.((files) => dispatch(addFiles(files))), [dispatch, watchDrops]),
+  );
 
   const addFrom = (pick) => () =>
     pick().then(
