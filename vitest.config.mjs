@@ -3,7 +3,10 @@ import { defineConfig } from 'vitest/config';
 const project = (name, include, options) => ({
   test: { name, include, testTimeout: 90_000, hookTimeout: 120_000, ...options },
 });
-const onEmulators = { globalSetup: 'tests/support/emulators.js' };
+const onEmulators = {
+  globalSetup: 'tests/support/emulators.js',
+  setupFiles: 'tests/backend/checkIndexes.js',
+};
 
 export default defineConfig({
   test: {

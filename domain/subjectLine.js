@@ -5,6 +5,8 @@ const MAX_SUBJECT_LENGTH = 998;
 const DATE_OR_TIME =
   /\b(\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{2,4}|\d\d?:\d\d(:\d\d)?)\b/g;
 const RUN_OF_DIGITS = /(?<![\p{L}\d])\+?[ (]*\d[\d ().-]*(,? *(x|ext|extension)[ .:]*\d+)?/giu;
+const MISTYPED_NUMBER = /\d{3}\D+\d{3}\D+\d{3}/;
+const COUNT_IN_BRACKETS = /\(\d\d? ?\p{L}+\)/gu;
 const GROUPED_AS_A_NUMBER = /^\D*1?\D*\d{3}\D*\d{3}\D*\d{4}\D*$/;
 
 const digitCount = (text) => text.replace(/\D/g, '').length;
@@ -19,7 +21,8 @@ function runsOfDigits(subject) {
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/\s+/g, ' ')
-    .replace(DATE_OR_TIME, ';');
+    .replace(DATE_OR_TIME, ';')
+    .replace(COUNT_IN_BRACKETS, ';');
   return (plain.match(RUN_OF_DIGITS) ?? []).flatMap(splitAtDashes);
 }
 
@@ -31,7 +34,7 @@ export function faxNumberInSubject(subject) {
   const runs = runsOfDigits(subject).sort((a, b) => digitCount(b) - digitCount(a));
   if (runs.length === 0) throw unclear('The subject has no fax number.');
 
-  const candidates = runs.filter((run) => digitCount(run) >= 10);
+  const candidates = runs.filter((run) => digitCount(run) >= 10 || MISTYPED_NUMBER.test(run));
   if (new Set(candidates.map((run) => parseFaxNumber(run).e164 ?? run)).size > 1) {
     throw unclear('The subject has more than one number that could be the fax number.');
   }

@@ -12,9 +12,11 @@ import { createHooksApp } from './handlers/hooks.js';
 import { daily, runNewJob, sweep } from './handlers/schedules.js';
 import { beforeCreate, beforeSignIn } from './handlers/signIn.js';
 
-const LIGHT = { memory: '512MiB', cpu: 1, concurrency: 40, timeoutSeconds: 60 };
+const LIGHT = { memory: '1GiB', cpu: 1, concurrency: 40, timeoutSeconds: 60, maxInstances: 100 };
 // These hold whole faxes in memory, or run jobs that do.
-const HEAVY = { memory: '2GiB', cpu: 2, concurrency: 8, timeoutSeconds: 300 };
+const HEAVY = { memory: '2GiB', cpu: 2, concurrency: 8, timeoutSeconds: 300, maxInstances: 100 };
+// Firebase Auth waits 7 seconds for a hook, cold start included.
+const SIGN_IN_HOOK = { timeoutSeconds: 7, minInstances: 1 };
 
 function once(make) {
   let made;
@@ -38,7 +40,7 @@ export function createBackend(makePorts, options = {}) {
   }
 
   return {
-    call: onCall({ ...light, memory: '1GiB' }, handle(handleCall)),
+    call: onCall(light, handle(handleCall)),
     files: onRequest({ ...heavy, cors: true }, serve(createFilesApp)),
     api: onRequest(heavy, serve(createApiApp)),
     hooks: onRequest(heavy, serve(createHooksApp)),
@@ -48,7 +50,7 @@ export function createBackend(makePorts, options = {}) {
       { ...heavy, schedule: `0 ${PURGE_HOUR_UTC} * * *`, timeZone: 'UTC', timeoutSeconds: 1800 },
       handle(daily),
     ),
-    beforeCreate: beforeUserCreated({ ...light, timeoutSeconds: 7 }, handle(beforeCreate)),
-    beforeSignIn: beforeUserSignedIn({ ...light, timeoutSeconds: 7 }, handle(beforeSignIn)),
+    beforeCreate: beforeUserCreated({ ...light, ...SIGN_IN_HOOK }, handle(beforeCreate)),
+    beforeSignIn: beforeUserSignedIn({ ...light, ...SIGN_IN_HOOK }, handle(beforeSignIn)),
   };
 }

@@ -23,7 +23,7 @@ export async function recordCall(ctx, caller, { route, status, code = null }) {
   await batch.commit();
 }
 
-/** Calls by key over the last 30 days. */
+/** Where the API is, and calls by key over the last 30 days. */
 export async function apiUsage(ctx, caller) {
   const recent = ownedBy(ctx, 'apiActivity', caller.uid)
     .where('at', '>=', after(ctx.clock.now(), -KEPT_FOR))
@@ -40,5 +40,8 @@ export async function apiUsage(ctx, caller) {
 
   const keys = await list(ownedBy(ctx, 'apiKeys', caller.uid));
   const usage = await Promise.all(keys.map(usageOf));
-  return { keys: usage.filter(({ calls }) => calls > 0).sort((a, b) => b.calls - a.calls) };
+  return {
+    apiUrl: ctx.settings.apiUrl,
+    keys: usage.filter(({ calls }) => calls > 0).sort((a, b) => b.calls - a.calls),
+  };
 }

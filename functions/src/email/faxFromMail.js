@@ -46,13 +46,13 @@ async function queueFax(ctx, uid, mail, proof) {
   const key = derivedId(mail.from, proof.writtenAt, proof.messageId, to, contentIdOf(sources));
   const onQueued = (tx, { id }) =>
     tx.create(confirmationRef(ctx, id), { userId: uid, faxId: id, address: mail.from });
-  await sendFiles(ctx, { uid, actor: 'email', ip: null }, { key, to, sources, onQueued });
+  await sendFiles(ctx, { uid, actor: 'email', ip: proof.ip }, { key, to, sources, onQueued });
 }
 
 /** Faxes one mail. Gives `{ to, reason, isOwner }` when it deserves a rejection instead. */
 export async function faxFromMail(ctx, raw, receivedAt) {
   const mail = await readMessage(raw);
-  if (mail.isReplyFromMachine || !emailSchema.safeParse(mail.from).success) return null;
+  if (!mail || mail.isReplyFromMachine || !emailSchema.safeParse(mail.from).success) return null;
   const proof = await proveSender(ctx, raw, mail, receivedAt);
   if (proof.verdict === 'forged') return null;
 

@@ -44,12 +44,14 @@ const pdfsIn = (attachments) =>
     .filter((part) => !isWrapper(part) && (hasPdfHeader(part) || claimsToBePdf(part)))
     .map((part) => ({ name: part.filename, bytes: part.content, isPdf: hasPdfHeader(part) }));
 
+// The parser refuses a mail with over 1,000 parts or a megabyte of headers.
+const parse = (raw) => simpleParser(raw, ONLY_WHAT_WE_READ).catch(() => null);
+
+/** What we need of a mail, or null if it can't be parsed. */
 export async function readMessage(raw) {
   const isOversized = raw.length > MAX_MAIL_BYTES;
-  const mail = await simpleParser(
-    isOversized ? raw.subarray(0, HEADER_BYTES) : raw,
-    ONLY_WHAT_WE_READ,
-  );
+  const mail = await parse(isOversized ? raw.subarray(0, HEADER_BYTES) : raw);
+  if (!mail) return null;
   const hasHeader = (pattern) => mail.headerLines.some(({ line }) => pattern.test(line));
   const authors = addressesIn(mail.from);
   return {

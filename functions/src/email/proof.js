@@ -38,6 +38,7 @@ export async function proveSender(ctx, raw, mail, receivedAt) {
     disableArc: true,
     disableBimi: true,
   });
+  const ip = spf['client-ip'];
   const aligned = dkim.results.filter(({ status }) => status.aligned);
   const vouched = aligned
     .filter(({ status }) => status.result === 'pass')
@@ -45,10 +46,11 @@ export async function proveSender(ctx, raw, mail, receivedAt) {
     .find(Boolean);
   if (vouched) {
     const isFresh = Math.abs(secondsBetween(vouched.writtenAt, receivedAt)) <= FRESH_FOR;
-    return { verdict: isFresh ? 'proven' : 'stale', ...vouched };
+    return { verdict: isFresh ? 'proven' : 'stale', ip, ...vouched };
   }
 
-  if ([...aligned, spf, dmarc].some((check) => check?.status?.result === 'temperror')) {
+  // Without a sending host to check, SPF reports a temporary error that will never pass.
+  if ([...aligned, ip && spf, dmarc].some((check) => check?.status?.result === 'temperror')) {
     throw new DnsUnavailable();
   }
   const isDisowned =

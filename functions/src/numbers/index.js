@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { numberSearchSchema } from '@faxwren/domain/numberSearch.js';
 import { activateNumber, orderNumber, searchNumbers } from './ordering.js';
 import { releaseHolding } from './release.js';
 
-const areaCode = z.string().regex(/^[2-9]\d\d$/, 'Enter a 3-digit area code.');
-
 export default {
   calls: {
-    searchNumbers: { input: z.object({ areaCode }), run: searchNumbers },
+    searchNumbers: { input: numberSearchSchema, run: searchNumbers },
     orderNumber: { input: z.object({ e164: z.string().regex(/^\+1\d{10}$/) }), run: orderNumber },
   },
   jobs: {

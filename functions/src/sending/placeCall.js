@@ -1,7 +1,7 @@
 import { read } from '../core/db.js';
 import { newId } from '../core/ids.js';
 import { faxRef, userRef } from '../core/refs.js';
-import { secondsBetween } from '../core/time.js';
+import { MINUTE, secondsBetween } from '../core/time.js';
 import { readFile } from '../encryption/files.js';
 import { stampHeader } from '../rendering/index.js';
 import { attemptRef } from './attempts.js';
@@ -10,6 +10,7 @@ import { markAccepted, POLL_SECONDS } from './followCall.js';
 import { isLineTaken, takeLine } from './lines.js';
 
 const LINE_WAIT_SECONDS = 20;
+const LATEST_START = 2 * MINUTE;
 
 /** The stored pages under this moment's header line, which 47 CFR 68.318(d) asks for. */
 async function stampedDocument(ctx, fax) {
@@ -62,6 +63,8 @@ export async function placeCall(ctx, job, fax) {
 
   const attemptId = await job.step((tx) => recordAttempt(ctx, tx, fax));
   if (!attemptId) return job.postpone(LINE_WAIT_SECONDS);
+  // A worker that stalled this long may have been given up for dead, and its attempt with it.
+  if (secondsBetween(now, ctx.clock.now()) > LATEST_START) return job.postpone(POLL_SECONDS);
   const calling = { ...fax, attemptId };
 
   try {

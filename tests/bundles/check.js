@@ -1,0 +1,53 @@
+// Exports the production iOS, Android and web bundles, and checks what went into them.
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { execa } from 'execa';
+
+const UNSHIPPED_SOURCE = /^\/?(dev|tests|bench|functions)\/|^\/?(src|domain)\/.*\.test\./;
+const DEV_TEXT = /demo-faxwren|faxwren\.test|\/store\/purchase/;
+const PLATFORMS = {
+  ios: { uses: 'phone', never: 'browser' },
+  android: { uses: 'phone', never: 'browser' },
+  web: { uses: 'browser', never: 'phone' },
+};
+
+const output = await mkdtemp(join(tmpdir(), 'faxwren-bundles-'));
+const read = (path) => readFile(join(output, path), 'utf8');
+
+async function sourcesOf(paths) {
+  const maps = await Promise.all(paths.filter((path) => path.endsWith('.js.map')).map(read));
+  return maps.flatMap((map) => JSON.parse(map).sources);
+}
+
+try {
+  await execa(
+    'expo',
+    ['export', '--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', output],
+    {
+      preferLocal: true,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  const files = await readdir(output, { recursive: true });
+
+  assert.deepEqual(
+    (await sourcesOf(files)).filter((source) => UNSHIPPED_SOURCE.test(source)),
+    [],
+  );
+  for (const path of files.filter((file) => /\.(js|html|json)$/.test(file))) {
+    assert.equal((await read(path)).match(DEV_TEXT)?.[0], undefined, `${path} has text from dev/`);
+  }
+
+  for (const [platform, { uses, never }] of Object.entries(PLATFORMS)) {
+    const sources = await sourcesOf(files.filter((path) => path.includes(`/js/${platform}/`)));
+    const adapters = (kind) =>
+      sources.filter((source) => source.startsWith(`/src/adapters/${kind}/`));
+    assert.ok(adapters(uses).length > 0, `${platform} has no ${uses} adapters`);
+    assert.deepEqual(adapters(never), []);
+    console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  }
+} finally {
+  await rm(output, { recursive: true });
+}
