@@ -5,6 +5,7 @@ export function createMailerStandIn({ clock }) {
 
   return {
     ...withOutage('mailer', {
+      check() {},
       send(message) {
         sent.push({ ...message, at: clock.now() });
       },

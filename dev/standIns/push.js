@@ -7,6 +7,7 @@ export function createPushStandIn({ clock }) {
 
   return {
     ...withOutage('push', {
+      check() {},
       send(message) {
         const dead = deadTokens.has(message.token);
         if (!dead) sent.push({ ...message, at: clock.now() });
