@@ -1,5 +1,6 @@
 import { userRef } from '../../functions/src/core/refs.js';
 import { createDevAccount } from '../accounts.js';
+import { deliverDemoFaxes } from '../demo/index.js';
 
 const PASSWORD = 'faxwren-demo-login';
 
@@ -29,6 +30,10 @@ export async function seedDemoAccounts({ ctx, standIns, demoAccounts }) {
       withApiKey: false,
     });
     await userRef(ctx, account.uid).update({ senderName });
-    demoAccounts.push(account);
+    demoAccounts.push({ ...account, plan: options.plan });
   }
+}
+
+export async function fillDemoInboxes(world) {
+  for (const account of world.demoAccounts) await deliverDemoFaxes(world, account);
 }

@@ -4,7 +4,7 @@ import { PROJECT_ID } from './addresses.js';
 
 const NOISE = /"severity":"DEBUG"|Your requested "node" version/;
 const JSON_TYPE = { 'content-type': 'application/json' };
-const REQUEST_FUNCTIONS = ['call', 'files', 'api', 'hooks', 'beforeCreate', 'beforeSignIn'];
+const WARMED = ['call', 'files', 'api', 'hooks', 'runJob-0', 'beforeCreate', 'beforeSignIn'];
 
 /** Calls the emulated functions as Cloud Scheduler and the carrier would. */
 export function createFunctionsClient({ functionsUrl }, { clock, settings }) {
@@ -34,9 +34,7 @@ export function createFunctionsClient({ functionsUrl }, { clock, settings }) {
     /** A function's process starts on its first request, which takes seconds. */
     warmUp: () =>
       Promise.all(
-        REQUEST_FUNCTIONS.map(async (name) =>
-          (await fetch(`${functionsUrl}/${name}/__/health`)).text(),
-        ),
+        WARMED.map(async (name) => (await fetch(`${functionsUrl}/${name}/__/health`)).text()),
       ),
   };
 }

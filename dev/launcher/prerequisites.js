@@ -44,8 +44,8 @@ async function isFree(port, host) {
 }
 
 async function busyPorts({ basePort, ports }, host) {
-  if (!Number.isInteger(basePort) || basePort < 1024 || basePort > 65000) {
-    return ['FAXWREN_PORT must be a whole number from 1024 to 65000.'];
+  if (!Number.isInteger(basePort) || basePort < 1024 || basePort > 65526) {
+    return ['FAXWREN_PORT must be a whole number from 1024 to 65526.'];
   }
   const advice = `Stop what uses it, or move every port, as with FAXWREN_PORT=${basePort + 100}.`;
   return Promise.all(

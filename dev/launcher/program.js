@@ -2,26 +2,15 @@ import { createWriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
+import { startReaper } from './reaper.js';
 
-const STOP_GRACE_MS = 10_000;
+const STOP_GRACE_MS = 5000;
 const POLL_MS = 100;
 
 /** A failure to start, whose message tells the developer all that they need. */
 export class LaunchError extends Error {}
 
-/** Signals a whole process group, and says whether anything was left in it. */
-function signalGroup(pid, signal) {
-  try {
-    return process.kill(-pid, signal);
-  } catch {
-    return false;
-  }
-}
-
-/**
- * Runs a program in a process group of its own, with its output in `logFile`. Stopping it ends
- * the group, so its children go too.
- */
+/** Runs a program apart from our terminal, with its output in `logFile`. Its children end with it. */
 export function startProgram({ name, command, args, logFile, ...options }) {
   const child = execa(command, args, {
     ...options,
@@ -32,8 +21,7 @@ export function startProgram({ name, command, args, logFile, ...options }) {
     stdin: 'ignore',
   });
   child.all.pipe(createWriteStream(logFile));
-  const interrupt = () => signalGroup(child.pid, 'SIGINT');
-  process.once('exit', interrupt);
+  const reaper = startReaper(child.pid);
 
   let hasEnded = false;
   const ended = child.then(() => {
@@ -57,13 +45,15 @@ export function startProgram({ name, command, args, logFile, ...options }) {
         if (Date.now() > deadline) throw await failure(`did not start in ${seconds} s`);
         await sleep(POLL_MS, undefined, { signal });
       }
+      await reaper.noteDescendants();
     },
 
     async stop() {
-      interrupt();
+      await reaper.noteDescendants();
+      child.kill('SIGINT');
       await Promise.race([ended, sleep(STOP_GRACE_MS, undefined, { ref: false })]);
-      signalGroup(child.pid, 'SIGKILL');
-      process.off('exit', interrupt);
+      await reaper.reap();
+      await ended;
     },
   };
 }

@@ -4,6 +4,7 @@ import { DAY, HOUR } from '../../functions/src/core/time.js';
 
 const TICK_MS = 1000;
 const SWEEP_EVERY_MS = 60_000;
+// The emulator runs four requests at once and one trigger at a time, so this leaves users a turn.
 const MAX_SWEEPS_AT_ONCE = 2;
 // A new job is left to its create trigger for this long.
 const TRIGGER_GRACE_MS = 500;

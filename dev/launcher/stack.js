@@ -1,7 +1,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { startConsole } from '../console/server.js';
 import { LOOPBACK, stackAddresses } from './addresses.js';
-import { seedDemoAccounts } from './demoAccounts.js';
+import { fillDemoInboxes, seedDemoAccounts } from './demoAccounts.js';
 import { startEmulators } from './emulators.js';
 import { reportFunctionLogs, turnOnEmailPrivacy } from './functions.js';
 import { checkPrerequisites } from './prerequisites.js';
@@ -40,6 +40,7 @@ export async function startStack(options) {
     });
     reportFunctionLogs(emulators, report);
     parts.push(world.scheduler.start());
+    if (demo) await seedDemoAccounts(world);
     if (watch) parts.push(reloadFunctionsOnChange());
   }
 
@@ -49,12 +50,15 @@ export async function startStack(options) {
 
   const fail = (error) => failure.abort(error);
   await Promise.all([startBackend().catch(fail), startApp().catch(fail)]);
-  // Last, so that reading the demo faxes takes no CPU from the first web build.
-  if (demo && !signal.aborted) await seedDemoAccounts(world).catch(fail);
   if (signal.aborted) {
     await stop();
     throw signal.reason;
   }
+  // Last and in the background, so that reading these faxes holds up neither the build nor a user.
+  if (demo && web)
+    fillDemoInboxes(world).catch(
+      (error) => signal.aborted || report(`The demo faxes: ${error.message}`),
+    );
 
   return {
     addresses,

@@ -32,10 +32,9 @@ export function createCarrierStandIn({ clock, isOurNumber = () => false, callSec
 
   const notify = (notice) => listeners.forEach((listener) => listener(notice));
 
-  function receive({ to, from = null, ref = randomUUID(), document, partial = false }) {
-    if (!inbound.has(ref)) {
-      inbound.set(ref, { ref, from, to, receivedAt: clock.now(), partial, document });
-    }
+  function receive({ to, document, ...optional }) {
+    const { from = null, ref = randomUUID(), partial = false, receivedAt = clock.now() } = optional;
+    if (!inbound.has(ref)) inbound.set(ref, { ref, from, to, receivedAt, partial, document });
     notify({});
     return ref;
   }

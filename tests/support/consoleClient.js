@@ -30,6 +30,7 @@ export function createConsoleClient(addresses) {
     scriptSummarizer: (script) => post('/summarizer/script', script),
     scriptStore: (script) => post('/store/script', script),
     receiveMail: (raw, { signed = true } = {}) => postBytes('/mail/inbound', { signed }, raw),
+    storedFiles: () => get('/media/files'),
     sentMail: () => get('/mail/sent'),
     sentPushes: () => get('/push/sent'),
     setReachable: (port, reachable) => post('/reachable', { port, reachable }),

@@ -215,6 +215,8 @@ output:not(:empty) {
   bottom: 20px;
   left: 50%;
   translate: -50%;
+  width: max-content;
+  max-width: 90vw;
   padding: 12px 20px;
   border-radius: 22px;
   background: var(--chrome);

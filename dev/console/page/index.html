@@ -14,7 +14,7 @@
       <img src="/mark.svg" alt="" width="32" height="32" />
       <h1>Faxwren <span>stand-ins</span></h1>
       <nav>
-        <a href="/tools/">CRM, project and chat tools</a>
+        <a href="/tools/">Users' tools</a>
         <a class="primary" href="/app">Open the app</a>
       </nav>
     </header>

@@ -3,8 +3,13 @@ import { Refusal } from '@faxwren/domain/refusal.js';
 import { Router } from 'express';
 import sharp from 'sharp';
 import { z } from 'zod';
+import { clinicPapers } from '../../demo/clinicPapers.js';
+import { faxOf } from '../../demo/index.js';
+import { officePapers } from '../../demo/officePapers.js';
 import { TROUBLED_NUMBERS } from '../../standIns/carrier.js';
 import { faxNumber, flag, jsonBody, rawBody } from './input.js';
+
+const SAMPLES = [...clinicPapers, ...officePapers];
 
 const script = jsonBody({
   to: faxNumber,
@@ -33,8 +38,9 @@ const picture = z.object({
   width: z.coerce.number().int().min(16).max(1728).default(1728),
 });
 
-export function carrierRoutes({ standIns: { carrier }, scheduler }) {
+export function carrierRoutes({ standIns: { carrier, clock }, scheduler }) {
   const router = Router();
+  let samplesSent = 0;
 
   function documentOf(id) {
     const call = carrier.calls().find((each) => each.id === id);
@@ -72,6 +78,11 @@ export function carrierRoutes({ standIns: { carrier }, scheduler }) {
 
   router.post('/carrier/inbound', rawBody, async ({ query, body }, response) => {
     response.json(await receive({ ...arrival.parse(query), document: body ?? Buffer.alloc(0) }));
+  });
+
+  router.post('/carrier/inbound/sample', async ({ query }, response) => {
+    const { from, document } = await faxOf(SAMPLES[samplesSent++ % SAMPLES.length], clock.now());
+    response.json(await receive({ from, ...arrival.parse(query), document }));
   });
 
   return router;

@@ -13,6 +13,10 @@ export function portRoutes({ standIns, summarizerScript }) {
     response.end(await answerRemoteCall(served[params.name].port, params.method, body));
   });
 
+  router.get('/media/files', (_request, response) => {
+    response.json([...standIns.mediaStore.files.keys()]);
+  });
+
   router.get('/reachable', (_request, response) => {
     response.json(switchable.map((port) => ({ port, reachable: !unreachable.has(port) })));
   });

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createConsoleClient } from '../../support/consoleClient.js';
+import { missingIndexesOf } from '../../support/indexes.js';
 import { testStack } from '../../support/testStack.js';
 
 export { expectAccessible } from './axe.js';
@@ -28,8 +29,12 @@ export const test = base.extend({
   stack: createConsoleClient(testStack('browser').addresses),
 
   context: async ({ context }, provide) => {
+    // The emulator runs any query, where Firestore refuses one that has no index.
+    const missingIndexes = [];
+    context.on('request', (request) => missingIndexes.push(...missingIndexesOf(request)));
     await blockHotReload(context);
     await provide(context);
+    expect([...new Set(missingIndexes)], 'missing from firestore.indexes.json').toEqual([]);
   },
 
   /** Any console error fails the test, unless the test calls this with a pattern for it. */
