@@ -101,10 +101,10 @@ export function pushContent({ event, fax, triage, include, at, timeZone, appUrl,
   };
 }
 
-/** What a test send writes and the preview shows. Only received faxes are summarized. */
-export const sampleContent = (options) =>
+/** What the preview shows and, without a `faxId`, what a test writes. */
+export const sampleContent = ({ faxId, ...options }) =>
   pushContent({
     ...options,
-    fax: SAMPLE.fax,
+    fax: { ...SAMPLE.fax, id: faxId },
     triage: options.event === 'received' ? SAMPLE.triage : null,
   });

@@ -87,6 +87,10 @@ export function placeOf({ tool, destination }, connection) {
 
 export const REPLAYABLE_STATUSES = ['failed', 'unsure', 'skipped'];
 
+/** "Replay all" leaves out tests, pushes that may have arrived, and those whose rule is gone. */
+export const isReplayedWithAll = ({ status, trigger, ruleId }, rules) =>
+  status === 'failed' && trigger !== 'test' && rules.some(({ id }) => id === ruleId);
+
 export const webhookFormSchema = z.object({
   label: z.string().trim().min(1, 'Name it after its channel or space.').max(MAX_NAME_LENGTH),
   url: z

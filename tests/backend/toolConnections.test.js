@@ -56,6 +56,12 @@ describe('connecting by OAuth', () => {
     expect(await office.connect('notion')).toEqual({ ...first, isNew: false });
   });
 
+  test('reconnecting with another account is refused', async () => {
+    const connection = { userId: office.account.uid, tool: 'asana', region: null, accountId: '99' };
+    await t.ctx.db.collection('connections').doc('elsewhere').set(connection);
+    await refusedAs(office.connect('asana', 'elsewhere'), 'wrong_account');
+  });
+
   test("a regional account is asked only at its region's host", async () => {
     const answer = await consentTo('clio', { region: 'ca' });
     t.requests.length = 0;

@@ -14,6 +14,7 @@ import { consentUrl, exchangeCode, hasClient, oauthClient } from './oauth.js';
 import { connectionRef, grantRef, ownConnection } from './refs.js';
 import { queueResume } from './resuming.js';
 import { apiWith, inWords } from './toolApi.js';
+import { ToolError } from './toolError.js';
 
 const CONSENT_SECONDS = 15 * MINUTE;
 
@@ -112,7 +113,9 @@ export async function finishConnection(ctx, caller, { code, ...keys }) {
     const client = oauthClient(ctx, { tool, region });
     const reply = await exchangeCode(ctx, client, { code, verifier: keys.browserKey });
     const api = apiWith(ctx, { tool, region }, secretsIn(reply));
-    return { reply, account: await CONNECTORS[tool].identify(api, reply) };
+    const account = await CONNECTORS[tool].identify(api, reply);
+    if (!account.id) throw new ToolError('no_reply');
+    return { reply, account };
   });
 
   const accountId = String(account.id);

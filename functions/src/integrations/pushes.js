@@ -1,5 +1,10 @@
 import { SAMPLE_PAGE_COUNT } from '@faxwren/domain/integrations/content.js';
-import { PUSH_EVENTS, REPLAYABLE_STATUSES, ruleTakes } from '@faxwren/domain/integrations/rules.js';
+import {
+  isReplayedWithAll,
+  PUSH_EVENTS,
+  REPLAYABLE_STATUSES,
+  ruleTakes,
+} from '@faxwren/domain/integrations/rules.js';
 import { Refusal } from '@faxwren/domain/refusal.js';
 import { audit } from '../audit/record.js';
 import { batchesOf, list, read } from '../core/db.js';
@@ -109,11 +114,9 @@ export function replayPush(ctx, caller, { pushId }) {
   );
 }
 
-/** Leaves out pushes that may have arrived, tests, and those whose rule is gone. */
 export async function replayFailed(ctx, caller) {
-  const ruleIds = (await list(ownedBy(ctx, 'pushRules', caller.uid))).map(({ id }) => id);
-  const isReplayable = (push) =>
-    push?.status === 'failed' && push.trigger !== 'test' && ruleIds.includes(push.ruleId);
+  const rules = await list(ownedBy(ctx, 'pushRules', caller.uid));
+  const isReplayable = (push) => push && isReplayedWithAll(push, rules);
   const failed = ownedBy(ctx, 'pushes', caller.uid).where('status', '==', 'failed');
 
   let count = 0;

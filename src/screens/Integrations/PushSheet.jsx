@@ -44,7 +44,7 @@ function Destination({ faxId, rule, connection, latest }) {
   }
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3 border-t border-sunken pt-4">
       <ToolBadge tool={rule.tool} />
       <View aria-live="polite" className="flex-1 gap-0.5">
         <Text variant="strong">{title}</Text>

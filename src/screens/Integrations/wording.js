@@ -32,6 +32,7 @@ export function titleOf(rule, connection) {
 /** "Link only", "Summary and link", "Key fields and PDF" */
 export function sharingOf(include) {
   const parts = OPT_INS.filter((each) => include.includes(each));
+  if (parts.length === OPT_INS.length) return t('rules.shares.everything');
   const words = (parts.length === 1 ? [...parts, 'link'] : parts).map((part) =>
     t(`rules.shares.${part}`),
   );

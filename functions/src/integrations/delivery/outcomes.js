@@ -7,13 +7,16 @@ import { queueResume } from '../resuming.js';
 import { remedyFor } from '../toolError.js';
 import { secondsUntilSettled } from './steps.js';
 
-// Each wait is as long as all the earlier ones together, within these bounds.
+// Each wait is about as long as all the earlier ones together, within these bounds.
 const RETRYING = { status: 'retrying', shortest: 30, longest: 2 * HOUR, patience: DAY };
 // A fix made in Faxwren resumes a hold at once. These checks find a fix made in the tool.
 const HELD = { status: 'held', shortest: 10 * MINUTE, longest: 6 * HOUR, patience: 30 * DAY };
 const MAX_LOGGED_TRIES = 100;
 
 const hasRecord = ({ stage }) => stage === 'written' || stage === 'attaching';
+
+/** From 1 to 1.5, so that a backlog that was throttled together doesn't come back together. */
+const spreadOf = ({ id }) => 1 + parseInt(id.slice(-2), 16) / 512;
 
 function logTry(ctx, push, code) {
   push.tries = [...push.tries, { at: ctx.clock.now(), code }].slice(-MAX_LOGGED_TRIES);
@@ -67,7 +70,8 @@ function wait(ctx, delivery, schedule, { code, column = null, retryAfterSeconds 
   const left = schedule.patience - waited;
   if (left <= 0) return end(ctx, delivery, 'failed', code);
 
-  const backoff = Math.min(Math.max(waited, schedule.shortest), schedule.longest, left);
+  const grown = Math.min(waited, schedule.longest) * spreadOf(push);
+  const backoff = Math.min(Math.max(grown, schedule.shortest), left);
   const seconds = Math.max(
     backoff,
     Math.min(retryAfterSeconds, DAY),

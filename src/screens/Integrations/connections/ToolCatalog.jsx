@@ -51,7 +51,7 @@ export function ToolCatalog() {
         {({ tools: available }) =>
           TOOL_KINDS.map((kind) => (
             <Section key={kind} title={t(`kinds.${kind}`)}>
-              <Grid minWidth={320}>
+              <Grid even minWidth={320}>
                 {TOOL_IDS.filter((tool) => TOOLS[tool].kind === kind).map((tool) => (
                   <ToolCard
                     key={tool}

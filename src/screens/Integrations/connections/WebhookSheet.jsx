@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, FormField, Sheet, Text } from '../../../components';
+import { Button, Card, FormField, Sheet, Text, useConfirm } from '../../../components';
 import { useConnectByUrlMutation } from '../../../services/Integrations/connectionsApi';
 import { StepNumber } from '../StepNumber';
 import { aboutTool } from '../wording';
@@ -12,9 +12,15 @@ import { useConnected } from './useConnected';
 
 export function WebhookSheet({ tool, connection, onClose }) {
   const { t } = useTranslation('integrations');
+  const confirm = useConfirm();
   const onConnected = useConnected();
   const [connectByUrl, { isLoading }] = useConnectByUrlMutation();
-  const { control, handleSubmit, setError } = useForm({
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(webhookFormSchema),
     defaultValues: { url: '', label: connection?.label ?? '' },
   });
@@ -26,10 +32,21 @@ export function WebhookSheet({ tool, connection, onClose }) {
     onConnected(data);
   });
 
+  async function dismiss() {
+    const question = {
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
   return (
     <Sheet
       title={t('catalog.connectNamed', aboutTool({ tool }))}
-      onClose={onClose}
+      onClose={dismiss}
       footer={<Button label={t('catalog.connect')} busy={isLoading} onPress={submit} />}
     >
       <Card inset role="list" className="gap-2.5">

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components';
@@ -8,13 +8,16 @@ import { aboutTool } from '../wording';
 export function useConnected() {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
+  const screen = useRoute().name;
 
   return useCallback(
     ({ connectionId, tool, isNew }) => {
       toast.success(t('connection.done', aboutTool({ tool })));
-      navigation.popTo('Integrations');
-      if (isNew) navigation.navigate('NewPushRule', { connectionId });
+      if (!isNew) navigation.popTo('Integrations');
+      else if (screen === 'Integrations') navigation.navigate('NewPushRule', { connectionId });
+      // Replacing keeps a spent consent address out of the browser's history.
+      else navigation.replace('NewPushRule', { connectionId });
     },
-    [t, navigation],
+    [t, navigation, screen],
   );
 }

@@ -29,7 +29,7 @@ function Actions({ push }) {
   const mayBeFixedInTool = status === 'held' && !['paused', 'signed_out'].includes(reason);
 
   return (
-    <Grid minWidth={220}>
+    <Grid even minWidth={220}>
       {next && <Button label={next.label} busy={next.busy} onPress={next.onPress} />}
       {mayBeFixedInTool && (
         <Button
@@ -97,7 +97,7 @@ function Story({ push }) {
         <ValueRow label={t('pushes.headings.fax')} value={faxOf(push)} />
         <ValueRow label={t('push.by')} value={t(`push.triggers.${push.trigger}`)} />
         <ValueRow label={t('push.started')} value={formatDateTime(push.createdAt)} />
-        {push.nextTryAt && (
+        {push.status === 'retrying' && (
           <ValueRow label={t('push.nextTry')} value={formatDateTime(push.nextTryAt)} />
         )}
       </Card>

@@ -1,9 +1,11 @@
+import { isReplayedWithAll } from '@faxwren/domain/integrations/rules.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, FilterPills, Notice, PagedList, toast } from '../../../components';
 import { usePagedList } from '../../../hooks/usePagedList';
 import {
   usePushesQuery,
+  usePushRulesQuery,
   useReplayFailedPushesMutation,
 } from '../../../services/Integrations/pushesApi';
 import { SubFrame } from '../SubFrame';
@@ -14,9 +16,10 @@ const STATUSES = ['failed', 'held', 'retrying', 'unsure', 'skipped', 'done'];
 
 function ReplayAll() {
   const { t } = useTranslation('integrations');
-  const { data: failed = [] } = usePushesQuery({ status: 'failed', limit: 25 });
+  const { data: failed = [] } = usePushesQuery({ status: 'failed', limit: 100 });
   const [replayAll, { isLoading }] = useReplayFailedPushesMutation();
-  if (failed.every(({ trigger }) => trigger === 'test')) return null;
+  const { data: rules = [] } = usePushRulesQuery();
+  if (!failed.some((push) => isReplayedWithAll(push, rules))) return null;
 
   async function onPress() {
     const { data, error } = await replayAll();

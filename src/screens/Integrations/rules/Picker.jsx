@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Select, TextButton } from '../../../components';
@@ -27,6 +28,11 @@ export function Picker({
   const choices = listed ?? (chosen ? [chosen] : []);
   const isEmpty = listed?.length === 0;
   const isGone = chosen && !query.isFetching && !choices.some(({ id }) => id === chosen.id);
+
+  const onlyChoice = !optional && !chosen && listed?.length === 1 && listed[0];
+  useEffect(() => {
+    if (onlyChoice) onChange(onlyChoice);
+  }, [onlyChoice, onChange]);
 
   return (
     <View>

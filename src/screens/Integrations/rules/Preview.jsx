@@ -11,7 +11,7 @@ import { ToolBadge } from '../ToolBadge';
 import { aboutTool } from '../wording';
 import { useShared } from './useShared';
 
-const SAMPLE_MARKER = 'fw5c1e07a94b2d68f3e0a1';
+const SAMPLE_IDS = { faxId: '8d41c2', marker: 'fw5c1e07a94b2d68f3e0a1' };
 
 function Line({ label, value }) {
   return (
@@ -57,7 +57,7 @@ function TextBody({ rule, content }) {
   );
 }
 
-/** What a test of this rule would write, made by the same code that the server writes with. */
+/** What this rule would write for a sample fax, made by the same code that the server writes with. */
 export function Preview({ values, connection }) {
   const { t } = useTranslation('integrations');
   const { config } = usePorts();
@@ -71,7 +71,7 @@ export function Preview({ values, connection }) {
     at: new Date(),
     timeZone: account?.timeZone,
     appUrl: config.dashboardUrl,
-    marker: SAMPLE_MARKER,
+    ...SAMPLE_IDS,
   });
 
   return (

@@ -58,7 +58,7 @@ export function RuleRow({ rule, connection, stacked }) {
         <Text variant="strong" tone={paused ? 'muted' : 'text'} className={stacked ? '' : 'flex-1'}>
           {title}
         </Text>
-        <Text variant="small" tone="muted" className={stacked ? '' : 'mr-3 max-w-48 text-right'}>
+        <Text variant="small" tone="muted" className={stacked ? '' : 'mr-3 max-w-56 text-right'}>
           {sharing}
         </Text>
         <RuleActions rule={rule} title={title} />

@@ -8,7 +8,7 @@ function verdictOf(t, push) {
   const words = aboutTool(push);
   if (push.status !== 'done') {
     return {
-      title: t(push.status === 'unsure' ? 'test.unsure' : 'test.failed'),
+      title: t(push.stage === 'writing' ? 'test.unsure' : 'test.failed'),
       message: reasonOf(push.reason, push),
     };
   }

@@ -23,7 +23,7 @@ function ContactOptions({ control, connection }) {
     <>
       <Labelled label={t('editor.record')} hint={hint}>
         <ChoiceGroup label={t('editor.record')}>
-          <Grid minWidth={240} maxColumns={2}>
+          <Grid even minWidth={240}>
             {TOOLS[connection.tool].records.map((kind) => (
               <ChoiceCard
                 key={kind}

@@ -15,7 +15,7 @@ export function WhichFaxes({ control }) {
 
   return (
     <Step number={1} title={t('editor.when')} error={fieldState.error?.message}>
-      <Grid minWidth={195}>
+      <Grid even minWidth={195}>
         {PUSH_EVENTS.map((event) => (
           <Checkbox
             key={event}
