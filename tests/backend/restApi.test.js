@@ -7,9 +7,10 @@ import { restRoutes } from '../../functions/src/api/routes.js';
 import { countUse } from '../../functions/src/core/rateLimit.js';
 import { API_LIMIT, createApiApp } from '../../functions/src/handlers/api.js';
 import { corruptPdf, faxTiff, photo, textPdf } from '../support/documents.js';
+import { faxForm } from '../support/faxForm.js';
 import { examplesIn, expectDocumented, openapi } from './apiDocs.js';
 import { createTestBackend, TEST_RECIPIENT } from './harness.js';
-import { faxForm, serve } from './servers.js';
+import { serve } from './servers.js';
 
 const onePage = await textPdf();
 let t;

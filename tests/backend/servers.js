@@ -17,10 +17,3 @@ export async function serve(handler) {
   });
   return `http://127.0.0.1:${server.address().port}`;
 }
-
-export function faxForm(to, ...files) {
-  const form = new FormData();
-  form.set('to', to);
-  files.forEach((bytes, index) => form.append('file', new Blob([bytes]), `file-${index}.pdf`));
-  return form;
-}

@@ -1,6 +1,6 @@
 import { isInFlight } from '@faxwren/domain/faxState.js';
 import { Refusal } from '@faxwren/domain/refusal.js';
-import { audit } from '../audit/record.js';
+import { audit, systemCaller } from '../audit/record.js';
 import { deleteAll } from '../core/db.js';
 import { faxRef } from '../core/refs.js';
 import { HOUR } from '../core/time.js';
@@ -8,11 +8,19 @@ import { eraseFile } from '../encryption/files.js';
 import { enqueue } from '../jobs/queue.js';
 import { ownFax } from './access.js';
 
-/** Removes the row at once. The job that it queues removes the rest, however long that takes. */
-export function removeFax(ctx, tx, caller, fax, action) {
-  tx.delete(faxRef(ctx, fax.id));
-  audit(ctx, caller, action, { faxId: fax.id }, tx);
-  enqueue(ctx, tx, { type: 'eraseFax', data: { faxId: fax.id } });
+// The most values that one Firestore `in` filter takes.
+const FAXES_PER_JOB = 30;
+
+/** Removes the rows at once. The jobs that it queues remove the rest, however long that takes. */
+export function removeFaxes(ctx, tx, faxes, action, caller) {
+  for (const fax of faxes) {
+    tx.delete(faxRef(ctx, fax.id));
+    audit(ctx, caller ?? systemCaller(fax.userId), action, { faxId: fax.id }, tx);
+  }
+  for (let start = 0; start < faxes.length; start += FAXES_PER_JOB) {
+    const faxIds = faxes.slice(start, start + FAXES_PER_JOB).map((fax) => fax.id);
+    enqueue(ctx, tx, { type: 'eraseFaxes', data: { faxIds } });
+  }
 }
 
 export async function deleteFax(ctx, caller, faxId) {
@@ -24,20 +32,20 @@ export async function deleteFax(ctx, caller, faxId) {
           status: 409,
         });
       }
-      removeFax(ctx, tx, caller, fax, 'fax.deleted');
+      removeFaxes(ctx, tx, [fax], 'fax.deleted', caller);
     },
     { lock: caller.uid },
   );
 }
 
-export async function eraseFax(ctx, job) {
-  const { faxId } = job.data;
-  const eraseFrom = (name) => deleteAll(ctx.db.collection(name).where('faxId', '==', faxId));
-  // Jobs go first, so that none is left to write something new about this fax.
+export async function eraseFaxes(ctx, job) {
+  const { faxIds } = job.data;
+  const eraseFrom = (name) => deleteAll(ctx.db.collection(name).where('faxId', 'in', faxIds));
+  // Jobs go first, so that none is left to write something new about these faxes.
   await eraseFrom('jobs');
   await Promise.all(ctx.areas.flatMap((area) => area.faxData ?? []).map(eraseFrom));
   try {
-    await eraseFile(ctx, faxId);
+    await Promise.all(faxIds.map((id) => eraseFile(ctx, id)));
   } catch (error) {
     if (error.code !== 'store_unavailable') throw error;
     await job.postpone(HOUR);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { faxIdInput } from '@faxwren/domain/sendingSchemas.js';
 import { asPdfFile, faxPdf, viewFax } from './access.js';
-import { deleteFax, eraseFax } from './erase.js';
+import { deleteFax, eraseFaxes } from './erase.js';
 
 const ACTION_BY_PURPOSE = { view: 'fax.pages_viewed', download: 'fax.downloaded' };
 
@@ -25,5 +25,5 @@ export default {
         asPdfFile(await faxPdf(ctx, caller, faxId, ACTION_BY_PURPOSE[purpose])),
     },
   },
-  jobs: { eraseFax: { run: eraseFax } },
+  jobs: { eraseFaxes: { run: eraseFaxes } },
 };

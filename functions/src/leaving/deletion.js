@@ -1,12 +1,12 @@
 import { isInFlight } from '@faxwren/domain/faxState.js';
 import { Refusal } from '@faxwren/domain/refusal.js';
 import { requireFreshSignIn } from '../accounts/authorize.js';
-import { audit, systemCaller } from '../audit/record.js';
+import { audit } from '../audit/record.js';
 import { batchesOf, deleteAll, list } from '../core/db.js';
 import { ownedBy, userRef } from '../core/refs.js';
 import { MINUTE } from '../core/time.js';
 import { eraseFilesOf } from '../encryption/files.js';
-import { removeFax } from '../faxes/erase.js';
+import { removeFaxes } from '../faxes/erase.js';
 import { enqueue } from '../jobs/queue.js';
 
 // Without these, no sign-in, key or email can act for the account while the rest is erased.
@@ -42,14 +42,13 @@ const deleteSignIn = (ctx, uid) =>
   });
 
 /** False if a fax got in at the last moment and must end first, so that its hold does too. */
-async function removeFaxes(ctx, uid) {
+async function removeEveryFax(ctx, uid) {
   let removedAll = true;
   for await (const docs of batchesOf(ownedBy(ctx, 'faxes', uid), 100)) {
+    const finished = docs.map((doc) => doc.data()).filter((fax) => !isInFlight(fax));
+    removedAll &&= finished.length === docs.length;
     const batch = ctx.db.batch();
-    for (const fax of docs.map((doc) => doc.data())) {
-      if (isInFlight(fax)) removedAll = false;
-      else removeFax(ctx, batch, systemCaller(uid), fax, 'fax.deleted');
-    }
+    removeFaxes(ctx, batch, finished, 'fax.deleted');
     await batch.commit();
   }
   return removedAll;
@@ -60,7 +59,7 @@ export async function eraseAccount(ctx, job) {
   const { uid } = job.data;
   await deleteSignIn(ctx, uid);
   for (const area of ctx.areas) await area.eraseAccount?.(ctx, uid);
-  if (!(await removeFaxes(ctx, uid))) return job.postpone(MINUTE);
+  if (!(await removeEveryFax(ctx, uid))) return job.postpone(MINUTE);
 
   await deleteAll(ownedBy(ctx, 'jobs', uid));
   await eraseFilesOf(ctx, uid);

@@ -1,9 +1,8 @@
 import { isInFlight } from '@faxwren/domain/faxState.js';
 import { isDueForPurge } from '@faxwren/domain/retention.js';
-import { systemCaller } from '../audit/record.js';
 import { batchesOf } from '../core/db.js';
 import { userRef } from '../core/refs.js';
-import { removeFax } from '../faxes/erase.js';
+import { removeFaxes } from '../faxes/erase.js';
 
 const BATCH_SIZE = 100;
 
@@ -19,7 +18,7 @@ async function purgeBatch(ctx, tx, refs) {
   const due = faxes.filter(
     (fax) => !isInFlight(fax) && isDueForPurge(fax, retentionOf.get(fax.userId), now),
   );
-  due.forEach((fax) => removeFax(ctx, tx, systemCaller(fax.userId), fax, 'fax.purged'));
+  removeFaxes(ctx, tx, due, 'fax.purged');
   return due.length;
 }
 

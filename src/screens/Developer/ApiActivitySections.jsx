@@ -1,35 +1,31 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Card,
-  Chip,
-  QueryState,
-  SecretBox,
-  Section,
-  SettingRow,
-  Text,
-  TextButton,
-} from '../../components';
+import { Card, Chip, QueryState, SecretBox, Section, SettingRow, Text } from '../../components';
 import { useApiActivityQuery, useApiUsageQuery } from '../../services/Developer/activityApi';
 import { useApiKeysQuery } from '../../services/Developer/apiKeysApi';
 import { formatWhen, joinDetails } from '../../utils/format';
 import { RecentRows } from './RecentRows';
 
+const QUIET_MS = 1000;
+
+/** Counts again once new calls have paused. */
+function useApiUsage() {
+  const query = useApiUsageQuery();
+  const { refetch } = query;
+  const newestCallId = useApiActivityQuery({ limit: 1 }).data?.[0]?.id;
+  useEffect(() => {
+    const timer = newestCallId && setTimeout(refetch, QUIET_MS);
+    return () => clearTimeout(timer);
+  }, [newestCallId, refetch]);
+  return query;
+}
+
 export function ApiUsageSection() {
   const { t } = useTranslation('developer');
-  const query = useApiUsageQuery();
+  const query = useApiUsage();
   return (
-    <Section
-      title={t('usage.title')}
-      action={
-        <TextButton
-          icon="refresh"
-          label={t('usage.refresh')}
-          busy={query.isFetching}
-          onPress={query.refetch}
-        />
-      }
-    >
+    <Section title={t('usage.title')}>
       <QueryState query={query} rows={1}>
         {({ apiUrl, keys }) => (
           <Card divided>

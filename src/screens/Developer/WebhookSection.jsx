@@ -72,7 +72,7 @@ function WebhookCard({ webhook: { url, active, previousSecretUntil }, onEdit, on
           <TextButton label={t('webhook.rotate')} busy={rotating.isLoading} onPress={askToRotate} />
         }
       />
-      <View className="py-1">
+      <View className="py-2.5">
         <Switch
           label={t('webhook.active')}
           hint={t('webhook.activeHint')}
