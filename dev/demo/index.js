@@ -16,7 +16,7 @@ export async function faxOf(paper, receivedAt) {
 }
 
 /** Hands the carrier a week of faxes for a demo account. The backend takes it from there. */
-export async function deliverDemoFaxes({ ctx, standIns }, { uid, number, plan }) {
+export async function deliverDemoFaxes({ ctx, standIns, scheduler }, { uid, number, plan }) {
   if (!number) return;
   const now = ctx.clock.now();
   // A fax belongs to whoever held the number when it arrived.
@@ -27,5 +27,7 @@ export async function deliverDemoFaxes({ ctx, standIns }, { uid, number, plan })
     const receivedAt = after(now, -AGES[index]);
     const { from, document } = await faxOf(paper, receivedAt);
     standIns.carrier.receive({ to: number, from, document, receivedAt });
+    // One at a time, so that reading them never fills the emulator's few workers.
+    await scheduler.drain();
   }
 }

@@ -1,50 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Card,
-  ErrorState,
-  IconButton,
-  Overlay,
-  Section,
-  Spinner,
-  TitleBar,
-} from '../../components';
+import { Card, ErrorState, IconButton, Section, Spinner } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { useFaxPagesQuery } from '../../services/Faxes/faxApi';
+import { FullScreen } from '../Send/FullScreen';
 import { senderOf } from './faxLooks';
 
 // The viewer scrolls by itself, so it leaves some of the screen to scroll the card back with.
 const SHARE_OF_WINDOW = 0.62;
-
-function FullScreen({ title, onRotate, onClose, children }) {
-  const { t } = useTranslation('inbox');
-  const insets = useSafeAreaInsets();
-  return (
-    <Overlay visible label={title} onClose={onClose}>
-      <View
-        className="flex-1 bg-chrome"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-      >
-        <TitleBar
-          title={title}
-          tone="onChrome"
-          left={<IconButton icon="close" tone="onChrome" label={t('close')} onPress={onClose} />}
-          right={
-            <IconButton
-              icon="refresh"
-              tone="onChrome"
-              label={t('viewer.rotate')}
-              onPress={onRotate}
-            />
-          }
-        />
-        {children}
-      </View>
-    </Overlay>
-  );
-}
 
 export function FaxPages({ fax }) {
   const { t } = useTranslation('inbox');
@@ -90,7 +54,18 @@ export function FaxPages({ fax }) {
         </View>
       )}
       {isEnlarged && (
-        <FullScreen title={senderOf(fax).name} onRotate={rotate} onClose={() => setEnlarged(false)}>
+        <FullScreen
+          title={senderOf(fax).name}
+          left={
+            <IconButton
+              icon="refresh"
+              tone="onChrome"
+              label={t('viewer.rotate')}
+              onPress={rotate}
+            />
+          }
+          onClose={() => setEnlarged(false)}
+        >
           {viewer}
         </FullScreen>
       )}

@@ -9,8 +9,8 @@ const STRETCHES = [
   { across: 1.6, down: 1.8 },
 ];
 
-const isFigure = ({ text }) => /\d/.test(text);
-const isWorthIt = (word) => word.confidence < SURE && /\d.*\d|^\p{Lu}\p{L}{3}/u.test(word.text);
+const isFigure = ({ text }) => /\d.*\d/.test(text);
+const isWorthIt = (word) => word.confidence < SURE && /\d|^\p{Lu}\p{L}{3}/u.test(word.text);
 
 function pictureOf(pixels, word, { across, down }) {
   const reach = Math.round(0.35 * (word.bottom - word.top));
@@ -25,10 +25,12 @@ function pictureOf(pixels, word, { across, down }) {
   return toPng(image);
 }
 
+/** Keeps the most confident reading. Two that agree settle it, however unsure each was. */
 async function reread(engine, pixels, word) {
   let best = word;
   for (const stretch of STRETCHES) {
     const [found, extra] = await engine.recognizeLine(await pictureOf(pixels, word, stretch));
+    if (found?.text === best.text) return { ...best, confidence: Math.max(found.confidence, SURE) };
     const isSameWord = found && !extra && Math.abs(found.text.length - word.text.length) <= 1;
     if (isSameWord && found.confidence > best.confidence) {
       best = { ...word, text: found.text, confidence: found.confidence };

@@ -12,7 +12,7 @@ const CUES = {
       referral (date|form|request|number|type|for|to|of), (this|urgent|new|patient) referral, visits (authorized|requested|approved),
       (for|your) (further )?(evaluation|assessment|opinion) and (\w+ )?(management|treatment|advice), being referred`,
     ...hinting`referral, referring (provider|physician|doctor|office|dentist), referred (by|to), specialty|specialist,
-      urgency|priority, services? requested, please (schedule|contact the patient)`,
+      urgency|priority, dear (dr|doctor|colleague), for (consideration|evaluation|assessment|management) of, services? requested, please (schedule|contact the patient)`,
   ],
   medical_record: [
     ...telling`chief complaint, present illness|hpi, review of systems|ros, physical exam\w*, reference (range|interval),
@@ -48,14 +48,14 @@ const CUES = {
       rulemaking|regulations, testimony|testify, the court, damages`,
   ],
   other: [
-    ...telling`member fdic, (beginning|opening|ending|closing) balance, withdrawals?, net pay, gross pay, internal revenue, omb,
+    ...telling`fdic|ncua, (beginning|opening) balance, (ending|closing) balance, withdrawals?, net pay, gross pay, internal revenue, omb,
       this is not a bill, claim form, tax withheld, insured's, unsubscribe|to be removed|opt.out, limited time, checking|savings,
       authorize .{0,60}(release|disclose)`,
   ],
 };
 
 /** Signs that a paper is about a patient, whichever of the three medical kinds it is. */
-const CLINICAL_CUES = hinting`patient, dob|date of birth, mrn|medical record, diagnos[ie]s|icd.?10, m\.?d|npi|physician`;
+const CLINICAL_CUES = hinting`patient, dob|date of birth, mrn|medical record, diagnos[ie]s|icd.?10, m\.?d|npi|physician, \d+.year.old`;
 const CLINICAL = ['medical_record', 'referral', 'prescription'];
 
 const MAX_CLINICAL_SCORE = 3;

@@ -51,7 +51,7 @@ export const COMMON = {
     money,
     listOf`(total )?(amount|balance|total|payment) (now )?(due|owed|payable), (please )?pay this amount,
       (amount )?you owe, patient (balance|responsibility), (new|outstanding) balance, please pay`,
-    prose`\b(?:amount due|balance due|balance) (?:is|of) (${MONEY})`,
+    prose`\b(?:amount due|balance due|balance|in the amount) (?:is|of) (${MONEY})`,
   ),
   billedTo: field(
     'Billed to',
@@ -61,7 +61,7 @@ export const COMMON = {
   purchaseOrder: field(
     'Purchase order',
     identifier,
-    listOf`(p\.? ?o\.?|purchase order)${NUMBER}, purchase order, order${NUMBER}`,
+    listOf`(customer |your )?(p\.? ?o\.?|purchase order)${NUMBER}?(?![-\d]), order${NUMBER}`,
   ),
   terms: field('Terms', words, prose`\b(net ?\d{2}|due (?:up)?on receipt)\b`),
   period: field(

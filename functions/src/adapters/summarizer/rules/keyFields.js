@@ -14,20 +14,20 @@ const FIELDS = { ...COMMON, ...MEDICAL, ...CONTRACT, ...LEGAL };
 /** What someone handling each kind of paper looks for, in the order that the card shows it. */
 const FIELDS_BY_CATEGORY = {
   referral: listOf`patient, birthDate, reason, priority, diagnosis, referredBy, referredTo, date,
-    appointment, insurance, memberId, authorization, recordNumber`,
+    appointment, insurance, memberId, policy, authorization, recordNumber`,
   medical_record: listOf`patient, birthDate, recordNumber, provider, serviceDate, admitted, discharged,
     date, exam, complaint, diagnosis, impression, accession, memberId, allergies`,
-  prescription: listOf`patient, birthDate, medication, directions, quantity, refills, prescriber, date,
+  prescription: listOf`patient, birthDate, medication, directions, quantity, refills, otherMedications, prescriber, date,
     rxNumber, pharmacy, diagnosis, memberId, allergies`,
   invoice: listOf`invoiceNumber, date, dueDate, amountDue, total, billedTo, account, purchaseOrder, terms,
-    period, property, closingDate`,
+    period, property, closingDate, balance`,
   contract: listOf`firstParty, secondParty, effectiveDate, date, endDate, property, price, rent, deposit,
     closingDate, contractNumber, loan`,
   legal: listOf`caseNumber, court, agency, plaintiff, defendant, hearing, deadline, timeToRespond, judge,
     declarant, date, subject, claim, lossDate, property, amountDue, reference`,
-  other: listOf`date, subject, account, reference, claim, policy, loan, memberId, group, insured, employee,
+  other: listOf`date, subject, account, reference, purchaseOrder, claim, policy, loan, memberId, group, insured, employee,
     employer, borrower, buyer, seller, birthDate, property, closingDate, period, dueDate, amountDue,
-    total, grossPay, netPay, balance`,
+    total, medication, diagnosis, grossPay, netPay, balance`,
 };
 
 const ENOUGH_FIELDS = 6;

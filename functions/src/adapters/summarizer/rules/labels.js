@@ -18,7 +18,7 @@ const NEXT_LABEL = new RegExp(
 
 /** A label opens its phrase, or else it has a colon or a number sign to show what it is. */
 export function compileLabel(wording) {
-  const label = raw`(?:${wording})(?![a-z]|'s)(?: ?\([^)\d]*(?:\d\d)?\))?`;
+  const label = raw`(?:${wording.replaceAll(' of ', ' [oq0][ft] ')})(?![a-z]|'s)(?: ?\([^)\d]*(?:\d\d)?\))?`;
   const separator = raw`[\s.:;,'#|=–—-]*`;
   return new RegExp(
     `(?:${OPENS_PHRASE}${label}|${FOLLOWS_A_VALUE}${label}(?= ?[:#]))${separator}`,
@@ -59,7 +59,7 @@ function wrappedLines(page, line, room = MAX_WRAPPED_LINES) {
 }
 
 function readFrom(page, phrase, start, kind) {
-  if (phrase.confidence < MIN_CONFIDENCE) return undefined;
+  if (kind.isWordy && phrase.confidence < MIN_CONFIDENCE) return undefined;
   const rest = phrase.text.slice(start).replace(/^[:|#"'] ?/, '');
   const own = upToNextLabel(rest);
   const wrapped = kind.wraps && own === rest ? wrappedLines(page, phrase) : [];

@@ -5,7 +5,11 @@ import { CREDENTIALS, DATE, PERSON } from './values.js';
 const { count, date, identifier, moment, name, person, words } = KINDS;
 const CLINICIAN = '(physician|provider|doctor|clinician|practitioner|dentist|md)';
 const STRENGTH = String.raw`\d[\d.,/-]* ?(?:mg|MG|mcg|MCG|g|mL|ml|ML|units?|IU|mEq|%)(?![a-z]|/d[lL])`;
+const DOSING_VERB = '(?:Take|Apply|Inject|Inhale|Instill|Give|Use|TAKE) ';
 const namedClinician = lines`^(?:.*(?: by|:) )?(${PERSON}?${CREDENTIALS})`;
+const DRUG_LINE = lines`^(?:R[xX]\W* |\d[.)] )?(?!${DOSING_VERB})(\p{Lu}[\p{L}/-]{3,}(?: [\p{L}()/-]+){0,3} ${STRENGTH}.*)`;
+
+const drugLines = (page) => page.phrases.flatMap(({ text }) => text.match(DRUG_LINE)?.[1] ?? []);
 
 export const MEDICAL = {
   patient: field(
@@ -15,12 +19,13 @@ export const MEDICAL = {
       (member|client|resident)( name)?, (full )?name`,
     casedProse`\b(?:RE|Re|Regarding|Subject): (?:[\w ]*[Rr]eferral(?: for| of|:| -)? |[Pp]atient:? )?(${PERSON}),? \(?(?:DOB|D\.O\.B|[Dd]ate of [Bb]irth|born)`,
     casedProse`\b(?:referring|refer|seeing|see|evaluate|saw|[Pp]atient,?) (?:(?:my|our|your) patient,? )?(?!Dr)(${PERSON})`,
+    lines`^(${PERSON}?),? \(?(?:MRN|DOB)\b`,
     listOf`for, re`,
   ),
   birthDate: field(
     'Date of birth',
     date,
-    listOf`(patient('s)? )?(date of birth|d\.?[o0]\.?b|birth ?date|born)`,
+    listOf`(patient('s)? )?(date of birth|d\.?[o0]\.?b|birth ?date|born)( ?/ ?(age|sex))*`,
     prose`\b(?:d\.?o\.?b|date of birth|born(?: on)?)\W{1,3}(${DATE})`,
   ),
   recordNumber: field(
@@ -41,7 +46,7 @@ export const MEDICAL = {
     'Date of service',
     date,
     listOf`date of (service|visit|exam|examination|study|procedure|surgery|encounter|collection),
-      (service|visit|exam|study|procedure|encounter|collection) date, dos, (date )?(collected|performed)( on)?`,
+      (service|visit|exam|study|procedure|encounter|collection|arrival) date, dos, (date )?(collected|performed)( on)?`,
   ),
   admitted: field(
     'Admitted',
@@ -67,12 +72,12 @@ export const MEDICAL = {
   diagnosis: field(
     'Diagnosis',
     words,
-    listOf`(final|discharge|primary|principal)( pathologic)? diagnos[ie]s, (\w+ )?diagnos[ie]s( codes?| ?/ ?icd.?10)?, dx, icd.?10( codes?)?`,
+    listOf`(final|discharge|primary|principal)( pathologic)? (diagnos[ie]s|dx), (\w+ )?diagnos[ie]s( codes?| ?/ ?icd.?10)?, dx, icd.?10( codes?)?`,
   ),
   impression: field(
     'Impression',
     words,
-    listOf`impressions?, conclusions?, interpretation, assessment( (and|&) plan)?`,
+    listOf`(clinical )?impressions?, conclusions?, interpretation, assessment( (and|&) plan)?`,
   ),
   allergies: field('Allergies', words, listOf`(drug |known )?allergies`),
   insurance: field(
@@ -83,7 +88,7 @@ export const MEDICAL = {
   memberId: field(
     'Member ID',
     identifier,
-    listOf`(member|subscriber|insured('?s)?|insurance|medicare|medicaid)${NUMBER}+, policy${NUMBER}`,
+    listOf`(member|subscriber|insured('?s)?|insurance|medicare|medicaid)${NUMBER}+`,
   ),
   group: field('Group number', identifier, listOf`group${NUMBER}`),
   authorization: field(
@@ -124,13 +129,14 @@ export const MEDICAL = {
     'Medication',
     words,
     listOf`(medication|drug|medicine)( name| requested| prescribed)?( (and|&|/) strength)?, (prescribed|requested) (medication|drug)`,
-    lines`^(?:R[xX]\W* |\d[.)] )?(\p{Lu}[\p{L}/-]{3,}(?: [\p{L}()/-]+){0,3} ${STRENGTH}.*)`,
+    (page) => drugLines(page)[0],
   ),
+  otherMedications: field('Also listed', words, (page) => drugLines(page).slice(1).join('; ')),
   directions: field(
     'Directions',
     words,
     listOf`sig|directions( for use)?, (dosage|dosing|patient)? ?instructions`,
-    lines`^((?:Take|Apply|Inject|Inhale|Instill|Use|TAKE) (?:\d|one|two|a |to |ONE).*)`,
+    lines`^(${DOSING_VERB}(?:\d|one|two|a |to |ONE).*)`,
   ),
   quantity: field(
     'Quantity',

@@ -14,10 +14,10 @@ const ORGANIZATION = anyOf`inc, llc, llp, pllc, ltd, corp, corporation, company,
   law, attorneys, court, department, agency, administration, bureau, office of, county, city of, university, college,
   school, institute, association, foundation, services?, solutions, systems, supply, supplies, industries,
   consulting, construction, electric, energy, utilities, hotel, inn, market, store`;
-const NOT_A_NAME = anyOf`fax, facsimile, confidential, urgent, draft, sample, example, test, welcome, attention,
+const NOT_A_NAME = anyOf`fax, facsimile, confidential, urgent(?! care), draft, sample, example, test, welcome, attention,
   important, thank, please, dear, original, paid, approved, your?, our, this, rx`;
 const RECIPIENT_LABEL =
-  /^(((bill|billed|ship|sold|deliver|refer|referred) )?to|attn|attention|customer|client)\b:?$/i;
+  /^(((bill|billed|ship|sold|deliver|refer|referred) )?to|attn|attention|customer|client)\b:?$|\bname\b[^:]*$/i;
 const CONTACT_DETAILS = new RegExp(
   String.raw`${STREET}|p\.?o\.? box|\b[a-z]{2},? \d{5}\b|\d{3}\W{1,2}\d{3}\W\d{4}|www\.`,
   'i',
@@ -53,8 +53,10 @@ function letterhead(page, title) {
   const isAddressee = (headline) =>
     page.phrases.some(
       (label) =>
-        RECIPIENT_LABEL.test(label.text) &&
-        (isNextLine(label, headline) || (sharesRow(label, headline) && label.left < headline.left)),
+        (RECIPIENT_LABEL.test(label.text) && isNextLine(label, headline)) ||
+        (/^(?!from).*:$/i.test(label.text) &&
+          sharesRow(label, headline) &&
+          label.left < headline.left),
     );
 
   const candidates = headlinesOf(page).flatMap((headline) => {
@@ -64,14 +66,15 @@ function letterhead(page, title) {
     if (!name || depth > LETTERHEAD_DEPTH || headline.confidence < 60) return [];
     const isTitle = title && essenceOf(headline.text).includes(essenceOf(title.text));
     const isDetail =
-      headline.text.includes(':') || CONTACT_DETAILS.test(headline.text.slice(0, name.length + 7));
+      /:|\p{Ll} \p{Ll}{4}/u.test(headline.text) ||
+      CONTACT_DETAILS.test(headline.text.slice(0, name.length + 7));
     if (isTitle || isDetail || NOT_A_NAME.test(name) || isAddressee(headline)) return [];
 
     const isKnownForm = wordCount(name) > 1 && (ORGANIZATION.test(name) || QUALIFIED.test(name));
     const score =
       Math.min(headline.size / body, 1.8) +
       (isKnownForm ? 1.6 : 0) +
-      ([below, below && nextLine(page, below)].some(hasContactDetails) ? 0.9 : 0) -
+      ([below, below && nextLine(page, below)].some(hasContactDetails) ? 1.1 : 0) -
       4 * depth;
     return { name, score };
   });

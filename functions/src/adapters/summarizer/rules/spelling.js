@@ -18,7 +18,7 @@ const shapeOf = (word) =>
     .toLowerCase()
     .replace(/rn/g, 'm')
     .replace(/[l1tf]/g, 'i')
-    .replace(/[0aec]/g, 'o')
+    .replace(/[0aecgq]/g, 'o')
     .replace(/5/g, 's');
 
 const KEY_WORD_BY_SHAPE = new Map(KEY_WORDS.map((word) => [shapeOf(word), word]));

@@ -62,7 +62,7 @@ const SENTENCES = {
       given` for ${facts.patient}`,
       given`, ${facts.discharged ?? facts.serviceDate ?? facts.date}`,
     ),
-    sentence(facts.exam),
+    sentence(given`Exam: ${facts.exam}`),
     sentence(
       given`Diagnosis: ${facts.diagnosis}` ||
         given`Impression: ${facts.impression}` ||

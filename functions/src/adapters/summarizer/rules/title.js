@@ -29,7 +29,7 @@ const TITLES = [
   ],
   [
     'invoice',
-    anyOf`invoice, receipt, bill(?! to), (billing|account|patient|monthly) statement, statement of account,
+    anyOf`invoice, receipt, bill(?! to), (billing|patient) statement,
       past due notice, credit (memo|note), folio, payment (reminder|request)`,
   ],
   [
@@ -45,7 +45,7 @@ const TITLES = [
     anyOf`(discharge|visit|clinical|patient|encounter|care) (summary|instructions), history (and|&) physical,
       (progress|clinic|clinical|office|visit|provider|physician|doctor'?s?|nursing|soap|consult|consultation|operative|procedure) notes?,
       (lab|laboratory|test|pathology|radiology|imaging|operative|consultation|medical|diagnostic|mri|ct|x-ray|ultrasound|\w+gram|\w+scopy) (report|results?),
-      (medical|health|immunization|vaccination|patient) (records?|chart), plan of care, care plan`,
+      office visit, (medical|health|immunization|vaccination|patient|department) (records?|chart), plan of care, care plan`,
   ],
   [
     null,

@@ -19,9 +19,9 @@ export const DATE = raw`(?<![\d/-])(?:${[
 ].join('|')})(?!\d)`;
 
 export const TIME = raw`\d{1,2}(?::\d\d)? ?[ap]\.?m\b\.?`;
-export const MONEY = raw`(?:[$€£] ?\d+(?:,\d{3})*(?:[.,]\d\d)?|\d+(?:,\d{3})*\.\d\d)(?![\d%/]|[.,]\d)`;
+export const MONEY = raw`(?:[$€£] ?\d+(?:[,.]\d{3})*(?:[.,]\d\d)?|\d+(?:,\d{3})*\.\d\d)(?![\d%/]|[.,]\d)`;
 const CREDENTIAL = raw`M\.?D\.?|D\.O\.|Ph\.?[Dd]\.?|[FAD]?NP(?:-B?C)?|PA-C|RN|APRN|DDS|DMD|DPM|DPT|DVM|Pharm\.?D|LCSW|Esq\.?`;
-export const CREDENTIALS = raw`(?:,? (?:${CREDENTIAL})|, (?:DO|PA|OD|DC|PT))(?![A-Za-z])`;
+export const CREDENTIALS = raw`(?:[,.]? (?:${CREDENTIAL})|, (?:DO|PA|OD|DC|PT))(?![A-Za-z])`;
 const NAME_WORD = raw`(?:\p{Lu}[\p{L}'-]+|\p{Lu}\b\.?)`;
 const PARTICLE = raw`(?:(?:de|del|la|van|von|der|da|di|al|bin) )*`;
 export const PERSON = raw`(?:(?:Dr|DR|Mr|Mrs|Ms|Hon)\.? )?${NAME_WORD},?(?: ${PARTICLE}${NAME_WORD}){1,3}`;
@@ -71,7 +71,8 @@ const codeAtStart = startOf(
   '',
 );
 export function identifier(text) {
-  const code = codeAtStart(text);
+  // A code has no dollar sign, so OCR has misread an S.
+  const code = codeAtStart(text.replace(/^\$(?=\d+-)/, 'S'));
   const isSomethingElse = date(text) === code || /^\d+\.\d\d$/.test(code);
   return /\d/.test(code) && code.length >= 3 && !isSomethingElse ? code : undefined;
 }

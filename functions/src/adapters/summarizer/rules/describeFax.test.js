@@ -1,0 +1,224 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { triageResultSchema } from '@faxwren/domain/triage.js';
+import { layOut } from '../ocr/layout.js';
+import { describeFax, saysEnough } from './describeFax.js';
+import { essenceOf } from './text.js';
+
+/** A page as OCR would find this text. A word that ends in "?" was barely legible. */
+function page(text, top = 200) {
+  const words = text.split('\n').flatMap((line, row) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+      text: word.replace(/\?$/, ''),
+      confidence: word.endsWith('?') ? 35 : 90,
+      left: index * 13,
+      right: (index + word.length) * 13,
+      top: top + row * 40,
+      bottom: top + row * 40 + 22,
+    })),
+  );
+  return layOut(words, { width: 1700, height: 2200 });
+}
+
+function read(...texts) {
+  const { fields, ...result } = describeFax(texts.map((text) => page(text)));
+  return {
+    ...result,
+    fields: Object.fromEntries(fields.map(({ label, value }) => [label, value])),
+  };
+}
+
+const COVER = `
+  FAX COVER SHEET
+  To: Intake desk         From: Harbor Title
+  Date: 01/09/2027        Pages: 2`;
+
+const INVOICE = `
+  Bright Spark Electric            INVOICE
+  8 Volt Lane
+
+  lnvoice #      Date              Due Date
+  10-5521        Dec 18, 2026      Jan 17, 2027
+
+  Item                             Total
+  Panel upgrade                    $1,680.00
+  Materials                        $320.15
+
+                 Subtotal          $2,000.15
+                 Tolal             $2,140.16`;
+
+describe('finds the category, sender and key fields of', () => {
+  test('an invoice with values under their labels, and misread labels', () => {
+    expect(read(INVOICE)).toEqual({
+      category: 'invoice',
+      senderName: 'Bright Spark Electric',
+      summary: 'Invoice 10-5521 for $2,140.16, due Jan 17, 2027.',
+      fields: {
+        'Invoice number': '10-5521',
+        Date: 'Dec 18, 2026',
+        'Due date': 'Jan 17, 2027',
+        Total: '$2,140.16',
+      },
+    });
+  });
+
+  test('a referral written as a letter', () => {
+    const letter = `
+      EASTGATE DENTAL
+      402 Pine Ave
+
+      Dear Dr. Novak,
+      I would like to refer my patient, Hannah Liu, for extraction of two
+      wisdom teeth. Please contact the patient to arrange a visit.
+      Sincerely,
+      Marcus Reid, DDS`;
+    expect(read(letter)).toMatchObject({
+      category: 'referral',
+      senderName: 'Eastgate Dental',
+      fields: {
+        Patient: 'Hannah Liu',
+        Reason: 'extraction of two wisdom teeth',
+        'Referred by': 'Marcus Reid, DDS',
+      },
+    });
+  });
+
+  test("a specialist's reply, which is no referral and no prescription", () => {
+    const reply = `
+      RE: Frank Russo DOB: 10/01/1950 MRN: 88213
+      Thank you for referring this patient. He denies chest pain.
+      He takes a 5 mg tablet twice a day, and has refills.
+      Impression: Atrial fibrillation. Follow up in June.`;
+    expect(read(reply)).toMatchObject({
+      category: 'medical_record',
+      fields: {
+        Patient: 'Frank Russo',
+        'Date of birth': '10/01/1950',
+        'Record number': '88213',
+        Impression: 'Atrial fibrillation',
+      },
+    });
+  });
+
+  test('a prescription for two drugs', () => {
+    const pad = `
+      Sandra Leigh, FNP
+      45 Court Street
+
+      Patient: Marcus Bell      Date: 1/7/27
+      1. Albuterol 90 mcg inhaler
+      Sig: Inhale 2 puffs as needed
+      Qty: 1 Refills: 2
+      2. Prednisone 20 mg tablets`;
+    expect(read(pad)).toMatchObject({
+      category: 'prescription',
+      senderName: 'Sandra Leigh, FNP',
+      fields: {
+        Medication: 'Albuterol 90 mcg inhaler',
+        Quantity: '1',
+        Refills: '2',
+        'Also listed': 'Prednisone 20 mg tablets',
+      },
+    });
+  });
+
+  test('a court paper about an agreement', () => {
+    const motion = `
+      UNITED STATES DISTRICT COURT
+
+      ORION LOGISTICS, INC., a Delaware
+      corporation,
+              Plaintiff,                   Case No. 3:26-cv-01482
+        vs.
+      DANA KOWALSKI,                       MOTION TO ENFORCE AGREEMENT
+              Defendant.`;
+    expect(read(motion)).toMatchObject({
+      category: 'legal',
+      fields: {
+        'Case number': '3:26-cv-01482',
+        Plaintiff: 'Orion Logistics, Inc.',
+        Defendant: 'Dana Kowalski',
+      },
+    });
+  });
+
+  test('a lease whose facts are in its sentences', () => {
+    const lease = `
+      RESIDENTIAL LEASE
+
+      This lease is made January 1, 2027 between WILLOW CREEK HOMES, LLC
+      ("Landlord") and Jamal Carter ("Tenant"). Tenant shall pay rent of
+      $1,850.00 a month, and a late fee of $50.`;
+    expect(read(lease)).toMatchObject({
+      category: 'contract',
+      summary:
+        'Residential lease between Willow Creek Homes, LLC and Jamal Carter, effective January 1, 2027. Rent $1,850.00.',
+    });
+  });
+});
+
+test.each([
+  'Lunch is at noon on Friday. Bring the invoice if you have it.',
+  'ACCOUNT STATEMENT\nBeginning balance   $90.00\nWithdrawals   $10.00\nTotal   $80.00',
+  'REQUEST FOR MEDICAL RECORDS\nPatient: Alan Briggs\nDOB: 06/06/1966',
+])('says "other" of %j', (text) => {
+  expect(read(text).category).toBe('other');
+});
+
+test("looks past a cover sheet, and takes the sender from it but not the paper's date", () => {
+  expect(saysEnough([page(COVER)])).toBe(false);
+  expect(saysEnough([page(COVER), page(INVOICE)])).toBe(true);
+  expect(read(COVER, INVOICE)).toMatchObject({
+    category: 'invoice',
+    senderName: 'Harbor Title',
+    fields: { Date: 'Dec 18, 2026' },
+  });
+});
+
+test("the sending machine's line names a sender, and its date is not the paper's", () => {
+  const note = page(
+    '01/09/2027 14:20    OAK STREET DELI    P.01\n\n\nYour order is ready at the counter.',
+    20,
+  );
+  expect(describeFax([note])).toMatchObject({ senderName: 'Oak Street Deli', fields: [] });
+});
+
+test('leaves out a dose that it could barely read', () => {
+  const result = read('PRESCRIPTION\nPatient: Juan Morales\nDrug: Lisinopril 16mg? tablets');
+  expect(result.category).toBe('prescription');
+  expect(JSON.stringify(result)).not.toContain('16');
+});
+
+test('calls a referral urgent only when that is the one choice shown', () => {
+  const summaryWith = (priority) =>
+    read(`REFERRAL FORM\nPatient: Ann Lee\nPriority: ${priority}`).summary;
+  expect(summaryWith('Urgent')).toBe('Urgent referral of Ann Lee.');
+  for (const unclear of ['Urgent Routine', 'Routine Urgent', 'Non-urgent']) {
+    expect(summaryWith(unclear)).toBe('Referral of Ann Lee.');
+  }
+});
+
+test('whatever is on a page, the result is valid and holds only values from it', () => {
+  const token = fc.oneof(
+    fc.constantFrom(
+      ...`${COVER} ${INVOICE}`.split(/\s+/),
+      'Patient:',
+      'Plaintiff,',
+      'between',
+      'Sig:',
+      '\n',
+      '\n',
+      '\n\n',
+      '    ',
+    ),
+    fc.string({ maxLength: 8 }),
+  );
+  fc.assert(
+    fc.property(fc.array(token, { maxLength: 80, size: 'max' }), (tokens) => {
+      const scanned = page(tokens.join(' ').replace(/lnvoice|Tolal/g, 'Invoice'));
+      const { fields } = triageResultSchema.parse(describeFax([scanned]));
+      fields.forEach(({ value }) => expect(essenceOf(scanned.text)).toContain(essenceOf(value)));
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
