@@ -41,6 +41,18 @@ test('Cover sheet is page 1 and the cost is shown', async ({ page, signIn }) => 
     await expectGrid(page, inOrder(3, 2, 1));
   });
 
+  await test.step('editing the cover from the grid draws it again', async () => {
+    const picture = () => gridPages(page).first().locator('img').getAttribute('src');
+    const before = await picture();
+    await gridPages(page).first().click();
+    await button(page, 'Edit cover sheet').click();
+    await page.getByRole('textbox', { name: 'Subject' }).fill('New patient');
+    await button(page, 'Done').click();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+    await button(page.getByRole('dialog'), 'Close').click();
+    expect(await picture()).not.toBe(before);
+  });
+
   await test.step('the cost follows a deleted page and its return', async () => {
     await button(page, 'Delete page 3').click();
     await expectGrid(page, inOrder(3, 1));

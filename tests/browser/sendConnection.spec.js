@@ -42,6 +42,7 @@ test('a draft survives being offline and a restart', async ({
 
   await button(page, 'Back').click();
   await button(page, 'Add pages').click();
+  await expect(shown(page, 'Going to (303) 555-0102')).toBeVisible();
   await addFiles(page, { 'Survey.tif': await faxTiff() });
   await expect(attachment(page, 'Survey.tif')).toContainText("when you're back online");
   await expect(button(page, 'Order 4 pages')).toBeDisabled();

@@ -5,6 +5,12 @@ function isBlank(canvas) {
   return data.every((value) => value === 255);
 }
 
+async function hasXfa(pdf) {
+  const [{ info }, bytes] = await Promise.all([pdf.getMetadata(), pdf.getData()]);
+  // pdf.js doesn't report the flag that marks a form as dynamic.
+  return info.IsXFAPresent || new TextDecoder('latin1').decode(bytes).includes('/NeedsRendering');
+}
+
 /** Counts and draws the pages of draft PDFs. It keeps the last one open: make one call at a time. */
 export function createPdfReader({ readFile, worker }) {
   let current = null;
@@ -22,8 +28,7 @@ export function createPdfReader({ readFile, worker }) {
     async inspect(path) {
       try {
         const pdf = await open(path);
-        const { info } = await pdf.getMetadata();
-        return { pageCount: pdf.numPages, hasXfa: info.IsXFAPresent };
+        return { pageCount: pdf.numPages, hasXfa: await hasXfa(pdf) };
       } catch (error) {
         if (error.name === 'PasswordException') return { needsPassword: true };
         throw error;

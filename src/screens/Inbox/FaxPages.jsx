@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card, ErrorState, IconButton, Section, Spinner } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { useFaxPagesQuery } from '../../services/Faxes/faxApi';
-import { FullScreen } from '../Send/FullScreen';
+import { FullScreen } from '../../components/FullScreen';
 import { senderOf } from './faxLooks';
 
 // The viewer scrolls by itself, so it leaves some of the screen to scroll the card back with.

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef } from 'react';
 import { Image, View } from 'react-native';
 import { Icon, Spinner } from '../../components';
@@ -7,13 +6,11 @@ import { usePagePictureQuery } from '../../services/Send/picturesApi';
 
 export const LETTER_ASPECT = 8.5 / 11;
 
-const THUMBNAIL_WIDTH = 260;
-const LARGE_WIDTH = 900;
-
-function usePicture({ source, pageIndex, corners }, width) {
+function usePicture({ source, pageIndex, corners }, { isLarge = false, skip = false } = {}) {
   const isOnline = useIsOnline();
   const { currentData, isError, refetch } = usePagePictureQuery(
-    source && width ? { source, pageIndex, corners, width } : skipToken,
+    { source, pageIndex, corners, isLarge },
+    { skip: skip || !source },
   );
   const wasOnline = useRef(isOnline);
   useEffect(() => {
@@ -25,8 +22,8 @@ function usePicture({ source, pageIndex, corners }, width) {
 
 /** A draft page as the user has turned and cropped it, fitted to a box of this `aspect`. */
 export function PagePicture({ page, aspect = LETTER_ASPECT, isLarge = false, className = '' }) {
-  const thumbnail = usePicture(page, THUMBNAIL_WIDTH);
-  const large = usePicture(page, isLarge && LARGE_WIDTH);
+  const thumbnail = usePicture(page);
+  const large = usePicture(page, { isLarge, skip: !isLarge });
   const uri = large.uri ?? thumbnail.uri;
   const stretch = page.rotation % 180 ? aspect : 1;
 

@@ -10,7 +10,7 @@ import {
 import { useAccountQuery } from '../../services/Account/accountApi';
 
 /** The cover's file, which is printed again whenever what it says changes. */
-function useCoverFile() {
+function useCoverFile(isBeingEdited) {
   const dispatch = useDispatch();
   const { data: account } = useAccountQuery();
   const { pageCount } = useSelector(selectTotals);
@@ -21,7 +21,7 @@ function useCoverFile() {
   const wording = cover && coverWording({ cover, pageCount, account, now: Date.now() });
   const file = printed?.wording === wording ? printed : null;
   const hasFailed = !file && failedWording === wording;
-  const isDue = Boolean(cover) && !file && !hasFailed;
+  const isDue = Boolean(cover) && !file && !hasFailed && !isBeingEdited;
 
   useEffect(() => {
     if (!isDue) return;
@@ -37,9 +37,9 @@ function useCoverFile() {
  * Every page of the fax in order. The cover comes first, and has no `source` until it is printed;
  * `retryCover` is there only if that failed.
  */
-export function useFaxPages() {
+export function useFaxPages({ isEditingCover = false } = {}) {
   const content = useSelector(selectContentPages);
-  const { isOn, file, retry } = useCoverFile();
+  const { isOn, file, retry } = useCoverFile(isEditingCover);
   const pages = useMemo(() => {
     const cover = {
       id: 'cover',

@@ -5,6 +5,9 @@ import { AppError } from '../../utils/errors';
 import { api } from '../api';
 import { portCall } from '../endpoints';
 
+const THUMBNAIL_WIDTH = 260;
+const LARGE_WIDTH = 900;
+
 // One at a time, so that the first pages show first and 50 photos are never in memory together.
 const photoTurns = new Mutex();
 const serverTurns = new Mutex();
@@ -27,13 +30,17 @@ async function fromServer(ports, { source, pageIndex, width }) {
   return pictures[0];
 }
 
-async function pagePicture(ports, page, { getState }) {
-  const { source, pageIndex, corners, width } = page;
+async function pagePicture(ports, { source, pageIndex, corners, isLarge }, { getState }) {
+  const width = isLarge ? LARGE_WIDTH : THUMBNAIL_WIDTH;
+  const page = { source, pageIndex, corners, width };
   if (source.drawnBy === 'image') {
     return corners ? photoTurns.runExclusive(() => straightened(ports, page)) : source.uri;
   }
   if (source.drawnBy === 'pdf') {
-    const drawn = await ports.pdf.picture(source.path, { pageIndex, width }).catch(() => null);
+    const isUrgent = isLarge || source.kind === 'cover';
+    const drawn = await ports.pdf
+      .picture(source.path, { pageIndex, width, isUrgent })
+      .catch(() => null);
     if (drawn) return drawn;
   }
   return serverTurns.runExclusive(() => {

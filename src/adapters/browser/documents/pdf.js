@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import { withTimeout } from '../../../utils/errors';
+import { createPdfQueue } from '../../pdfQueue';
 
 let engine = null;
 
@@ -15,26 +15,21 @@ export function loadPdfEngine() {
 }
 
 export function createPdf(files) {
-  const turns = new Mutex();
   let reader;
 
-  const inTurn = (work) =>
-    turns.runExclusive(async () => {
-      const { createReader, stop } = await loadPdfEngine();
-      reader ??= createReader(files.read);
-      return withTimeout(work()).catch((error) => {
-        // A file that jams the worker must not jam it for the next one.
-        if (error.code === 'timeout') {
-          stop();
-          engine = reader = null;
-        }
-        throw error;
-      });
+  async function ask(method, ...args) {
+    const { createReader, stop } = await loadPdfEngine();
+    reader ??= createReader(files.read);
+    return withTimeout(reader[method](...args)).catch((error) => {
+      // A file that jams the worker must not jam it for the next one.
+      if (error.code === 'timeout') {
+        stop();
+        engine = reader = null;
+      }
+      throw error;
     });
+  }
 
-  return {
-    warmUp: () => void loadPdfEngine().catch(() => {}),
-    inspect: (path) => inTurn(() => reader.inspect(path)),
-    picture: (path, options) => inTurn(() => reader.picture(path, options)),
-  };
+  const warmUp = () => void loadPdfEngine().catch(() => {});
+  return { warmUp, ...createPdfQueue(ask) };
 }

@@ -5,6 +5,8 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { encode } from 'jpeg-js';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { TIMEOUT_MS } from '../../../constants/timing';
 import { isOnExcursion } from '../../excursions';
 import { createDocumentPorts } from '.';
@@ -18,6 +20,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('../../dom/PdfEngine', () => 'PdfEngine');
 
@@ -34,10 +37,13 @@ beforeEach(() => {
   ports = createDocumentPorts();
 });
 
-test('draft files live outside the cache, and a sign-out removes them all', async () => {
+test('draft files stay out of the cache and of backups, and a sign-out removes them all', async () => {
   await ports.files.write('draft/a.pdf', BYTES);
   expect([...(await ports.files.read('draft/a.pdf'))]).toEqual([1, 2, 3]);
   expect(await ports.files.uriOf('draft/a.pdf')).toContain(Paths.document.uri);
+  expect(BlobUtil.ios.excludeFromBackupKey.mock.calls.flat()).toEqual(
+    Platform.OS === 'ios' ? [expect.stringMatching(/^\/.*\/drafts\/?$/)] : [],
+  );
 
   await ports.files.clear();
   await expect(ports.files.read('draft/a.pdf')).rejects.toThrow();

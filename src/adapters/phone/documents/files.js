@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 // The system may empty the cache folder at any time, which would lose a draft.
 const drafts = () => new Directory(Paths.document, 'drafts');
@@ -29,9 +31,16 @@ export async function takeFile(uri) {
  */
 export const files = {
   read: async (path) => fileAt(path).bytes(),
-  write: async (path, bytes) => writeFile(fileAt(path), bytes),
   uriOf: async (path) => fileAt(path).uri,
   remove: async (path) => removeIfPresent(fileAt(path)),
+
+  async write(path, bytes) {
+    writeFile(fileAt(path), bytes);
+    // iCloud would carry the pages off the device. Android's backups are off for the whole app.
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.excludeFromBackupKey(drafts().uri.replace('file://', ''));
+    }
+  },
 
   async keepOnly(folder, keptPaths) {
     const directory = new Directory(drafts(), folder);

@@ -1,8 +1,8 @@
-import { Mutex } from 'async-mutex';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { withTimeout } from '../../../utils/errors';
 import PdfEngine from '../../dom/PdfEngine';
+import { createPdfQueue } from '../../pdfQueue';
 import { readBase64 } from './files';
 
 const IDLE_MS = 120_000;
@@ -12,7 +12,6 @@ const IDLE_MS = 120_000;
  * a time to a hidden web view, which exists only from the first request until it falls idle.
  */
 export function createPdf() {
-  const turns = new Mutex();
   const subscribers = new Set();
   let engineProps = null;
   let idleTimer;
@@ -42,13 +41,11 @@ export function createPdf() {
     });
 
   const ask = (method, ...args) =>
-    turns.runExclusive(() =>
-      withTimeout(send({ id: ++lastId, method, args })).catch((error) => {
-        // A file that jams the web view must not jam it for the next one.
-        if (error.code === 'timeout') restarts++;
-        throw error;
-      }),
-    );
+    withTimeout(send({ id: ++lastId, method, args })).catch((error) => {
+      // A file that jams the web view must not jam it for the next one.
+      if (error.code === 'timeout') restarts++;
+      throw error;
+    });
 
   function PdfHost() {
     const props = useSyncExternalStore(subscribe, () => engineProps);
@@ -60,10 +57,6 @@ export function createPdf() {
     );
   }
 
-  const pdf = {
-    warmUp: () => setEngineProps(engineProps ?? {}),
-    inspect: (path) => ask('inspect', path),
-    picture: (path, options) => ask('picture', path, options),
-  };
-  return { pdf, PdfHost };
+  const warmUp = () => setEngineProps(engineProps ?? {});
+  return { pdf: { warmUp, ...createPdfQueue(ask) }, PdfHost };
 }

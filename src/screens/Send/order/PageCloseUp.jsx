@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Icon, IconButton, Text, Touchable } from '../../../components';
+import { Button, Icon, IconButton, Text, Touchable } from '../../../components';
+import { FullScreen } from '../../../components/FullScreen';
 import { pageMoved, pageRotated } from '../../../features/Draft';
-import { FullScreen } from '../FullScreen';
 import { PagePicture } from '../PagePicture';
 import { pageName } from './pageName';
 
@@ -66,7 +66,7 @@ function Tools({ pages, page, onCrop, onDelete }) {
 }
 
 /** One page, large, with everything that can be done to it. `onShow(null)` closes it. */
-export function PageCloseUp({ pages, page, onShow, ...actions }) {
+export function PageCloseUp({ pages, page, onShow, onEditCover, children, ...actions }) {
   const { t } = useTranslation('send');
   const [area, setArea] = useState(null);
   const at = pages.indexOf(page);
@@ -99,14 +99,23 @@ export function PageCloseUp({ pages, page, onShow, ...actions }) {
         </View>
         <View className="min-h-24">
           {page.isCover ? (
-            <Text variant="small" tone="onChromeMuted" className="text-center">
-              {t('page.coverFixed')}
-            </Text>
+            <View className="items-center gap-2">
+              <Button
+                label={t('cover.edit')}
+                icon="create-outline"
+                size="small"
+                onPress={onEditCover}
+              />
+              <Text variant="caption" tone="onChromeMuted" className="text-center">
+                {t('page.coverFixed')}
+              </Text>
+            </View>
           ) : (
             <Tools pages={pages} page={page} {...actions} />
           )}
         </View>
       </View>
+      {children}
     </FullScreen>
   );
 }

@@ -21,8 +21,8 @@ export function PageGrid({ pages, onEnlarge, onDelete, onAdd }) {
   const coverCount = pages[0].isCover ? 1 : 0;
 
   // In a browser, letting go of a dragged page also clicks it.
-  const isDragging = useRef(false);
-  const enlarge = useCallback((id) => !isDragging.current && onEnlarge(id), [onEnlarge]);
+  const draggedId = useRef(null);
+  const enlarge = useCallback((id) => id !== draggedId.current && onEnlarge(id), [onEnlarge]);
 
   const renderTile = useCallback(
     ({ item, index }) =>
@@ -49,11 +49,11 @@ export function PageGrid({ pages, onEnlarge, onDelete, onAdd }) {
           renderItem={renderTile}
           scrollableRef={scrollRef}
           inactiveItemOpacity={0.8}
-          onDragStart={() => (isDragging.current = true)}
+          onDragStart={({ key }) => (draggedId.current = key)}
           onDragEnd={({ key, toIndex }) =>
             dispatch(pageMoved({ id: key, to: toIndex - coverCount }))
           }
-          onActiveItemDropped={() => (isDragging.current = false)}
+          onActiveItemDropped={() => (draggedId.current = null)}
         />
       </View>
     </Animated.ScrollView>

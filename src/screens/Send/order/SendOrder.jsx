@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, toast } from '../../../components';
 import { removePage, selectTotals } from '../../../features/Draft';
 import { CostSummary } from '../CostSummary';
+import { CoverForm } from '../CoverForm';
 import { CoverFailure, OverLimit } from '../DraftProblems';
 import { StepFrame } from '../StepFrame';
 import { useFaxPages } from '../useFaxPages';
@@ -13,7 +14,8 @@ import { PageGrid } from './PageGrid';
 export function SendOrder({ navigation }) {
   const { t } = useTranslation('send');
   const dispatch = useDispatch();
-  const { pages, retryCover } = useFaxPages();
+  const [isEditingCover, setEditingCover] = useState(false);
+  const { pages, retryCover } = useFaxPages({ isEditingCover });
   const { pageCount, problem } = useSelector(selectTotals);
   const [enlargedId, setEnlargedId] = useState(null);
   const enlarged = pages.find(({ id }) => id === enlargedId);
@@ -65,7 +67,12 @@ export function SendOrder({ navigation }) {
           onShow={setEnlargedId}
           onCrop={cropPage}
           onDelete={deletePage}
-        />
+          onEditCover={() => setEditingCover(true)}
+        >
+          {enlarged.isCover && (
+            <CoverForm visible={isEditingCover} onClose={() => setEditingCover(false)} />
+          )}
+        </PageCloseUp>
       )}
     </StepFrame>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Spinner } from '../../../components';
+import { FullScreen } from '../../../components/FullScreen';
 import { ViewerFailure } from '../../../components/ViewerControls';
 import { usePorts } from '../../../context/PortsContext';
 import { useRenderingFileQuery } from '../../../services/Send/renderingsApi';
-import { FullScreen } from '../FullScreen';
 
 export function RenderingViewer({ renderingId, initialPage, onClose }) {
   const { t } = useTranslation('send');

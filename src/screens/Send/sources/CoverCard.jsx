@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card, Switch, TextButton, ValueRow } from '../../../components';
 import { coverToggled, selectDraft } from '../../../features/Draft';
 import { useAccountQuery } from '../../../services/Account/accountApi';
-import { CoverForm } from './CoverForm';
+import { CoverForm } from '../CoverForm';
 
 const SUMMARY_FIELDS = ['toName', 'fromName', 'subject'];
 
@@ -33,7 +33,7 @@ export function CoverCard() {
             className="-mb-2 self-start"
             onPress={() => setEditing(true)}
           />
-          <CoverForm visible={isEditing} cover={cover} onClose={() => setEditing(false)} />
+          <CoverForm visible={isEditing} onClose={() => setEditing(false)} />
         </>
       )}
     </Card>

@@ -10,6 +10,7 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { OverLimit } from '../DraftProblems';
 import { StepFrame } from '../StepFrame';
+import { Addressee } from './Addressee';
 import { AttachedList } from './AttachedList';
 import { CoverCard } from './CoverCard';
 import { SourceTiles } from './SourceTiles';
@@ -43,6 +44,7 @@ export function SendSources({ navigation }) {
         </>
       }
     >
+      <Addressee />
       <SourceTiles />
       {!isOnline && <OfflineBanner message={t('sources.offline')} />}
       {refused.map(({ id, name, message }) => (

@@ -4,14 +4,15 @@ import {
   MAX_NAME_LENGTH,
 } from '@faxwren/domain/limits.js';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { Button, Field, Sheet } from '../../../components';
-import { coverEdited } from '../../../features/Draft';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, Field, Sheet } from '../../components';
+import { coverEdited, selectDraft } from '../../features/Draft';
 
 /** Each keystroke goes straight into the draft, so no way of closing the form loses any text. */
-export function CoverForm({ visible, cover, onClose }) {
+export function CoverForm({ visible, onClose }) {
   const { t } = useTranslation('send');
   const dispatch = useDispatch();
+  const { cover } = useSelector(selectDraft);
   const field = (name) => ({
     label: t(`cover.${name}`),
     value: cover[name],

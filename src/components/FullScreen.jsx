@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Overlay, TitleBar } from '../../components';
+import { IconButton } from './Button';
+import { TitleBar } from './frames/Headers';
+import { Overlay } from './Overlay';
 
 /** A charcoal layer over the whole window, for looking closely at pages. */
-export function FullScreen({ title, onClose, children }) {
+export function FullScreen({ title, left, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -16,6 +18,7 @@ export function FullScreen({ title, onClose, children }) {
         <TitleBar
           title={title}
           tone="onChrome"
+          left={left}
           right={<IconButton icon="close" label={t('close')} tone="onChrome" onPress={onClose} />}
         />
         {children}
