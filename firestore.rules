@@ -79,12 +79,12 @@ service cloud.firestore {
     // Written by the functions, read by their owner.
     match /{collection}/{id} {
       function hasUnguessableIds() {
-        return collection in ['faxes', 'aiResults', 'renderings'];
+        return collection in ['faxes', 'aiResults', 'renderings', 'pushes'];
       }
 
       function ownerReads() {
         return hasUnguessableIds() || collection in [
-          'attempts', 'ledger', 'faxNumbers', 'connections', 'pushRules', 'pushes',
+          'attempts', 'ledger', 'faxNumbers', 'connections', 'pushRules',
           'webhookDeliveries', 'apiActivity', 'baaRequests'
         ];
       }

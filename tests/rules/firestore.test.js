@@ -19,7 +19,14 @@ const OWNER_READS = [
 ];
 const SERVER_ONLY = [
   ...['apiKeys', 'vaults', 'signInTallies', 'webhooks', 'auditEvents', 'dataKeys', 'jobs'],
-  ...['uploads', 'toolGrants', 'oauthStates', 'rateLimits', 'aCollectionNobodyDeclared'],
+  ...[
+    'uploads',
+    'toolGrants',
+    'oauthStates',
+    'rateLimits',
+    'emailCodes',
+    'aCollectionNobodyDeclared',
+  ],
 ];
 
 const at = new Date('2027-01-07T12:00:00Z');
@@ -200,7 +207,7 @@ describe('users', () => {
 });
 
 describe('a missing document', () => {
-  test.each(['faxes/gone', 'renderings/soon', 'aiResults/soon', 'baaRequests/ada'])(
+  test.each(['faxes/gone', 'renderings/soon', 'aiResults/soon', 'pushes/gone', 'baaRequests/ada'])(
     '%s reads as missing',
     async (path) => expect((await owner.doc(path).get()).exists).toBe(false),
   );

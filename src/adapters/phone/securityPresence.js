@@ -28,11 +28,15 @@ export function createPresence() {
     watch(onIdle) {
       touch();
       leftOnExcursion = false;
-      const timer = setInterval(() => onIdle(idleMs(), { isReturn: false }), CHECK_EVERY_MS);
+      let isAway = false;
+      // On a return, an overdue timer can fire before the change of state is heard.
+      const report = () => onIdle(idleMs(), { isReturn: isAway });
+      const timer = setInterval(report, CHECK_EVERY_MS);
       const changes = AppState.addEventListener('change', (state) => {
-        onIdle(idleMs(), { isReturn: state === 'active' });
-        if (state === 'active') touch();
-        leftOnExcursion = state !== 'active' && isOnExcursion();
+        report();
+        isAway = state !== 'active';
+        if (!isAway) touch();
+        leftOnExcursion = isAway && isOnExcursion();
       });
       return () => {
         clearInterval(timer);

@@ -49,6 +49,7 @@ export function NewKeyDialog({ onClose }) {
         label={t('keys.label')}
         placeholder={t('keys.labelExample')}
         maxLength={MAX_KEY_LABEL_LENGTH}
+        readOnly={form.isBusy}
         autoFocus
       />
       <Problem error={form.error} />

@@ -10,13 +10,14 @@ async function checkVerification({ auth, backend }, _, { dispatch }) {
   return user.emailVerified;
 }
 
-function changePassword({ auth, backend }, passwords, { dispatch }) {
+async function changePassword({ auth, backend, links }, passwords, { dispatch }) {
   const change = async () => {
     await auth.changePassword(passwords);
     // Ends the other sign-ins now. If it fails, signing in with the new password does the same.
     await Promise.allSettled([backend.call('syncCredentials')]);
   };
-  return dispatch(endSessionBy(change, { chosen: false, reason: 'passwordChanged' }));
+  await dispatch(endSessionBy(change, { chosen: false, reason: 'passwordChanged' }));
+  links.clearAddress();
 }
 
 const signOutEverywhere = ({ backend }, _, { dispatch }) =>
