@@ -13,8 +13,9 @@ export function messageRoutes({ addresses, ctx, standIns, scheduler }) {
 
   async function receive(raw, query) {
     const ref = await mailbox.deliver(raw, { signed: flag.parse(query.signed) });
+    const arrivedAt = ctx.clock.now();
     await scheduler.runDueJobs();
-    return { ref };
+    return { ref, arrivedAt };
   }
 
   router.post('/mail/inbound', rawBody, async ({ query, body }, response) => {
