@@ -12,7 +12,8 @@ module.exports = {
   // A phone loads each weight as a family of its own, so `font-bold` picks a family.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { transparent: 'transparent', ...colors },
+    // Tailwind's reset draws placeholders in gray.400.
+    colors: { transparent: 'transparent', gray: { 400: colors.muted }, ...colors },
     extend: {
       fontFamily: {
         normal: 'Inter_400Regular',

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { withConfirmation } from './confirmation';
+import { createCrashReports } from './crashes';
 import { createAuthPort } from './firebase/auth';
 import { createBackendPort } from './firebase/backend';
 import { createDatabasePort } from './firebase/database';
@@ -13,6 +14,7 @@ export function createCommonPorts({ firebase, settings, cipher }) {
   return {
     auth: createAuthPort({ ...firebase, backend }),
     backend,
+    crashes: createCrashReports(settings.sentryDsn),
     database: createDatabasePort(firebase.firestore),
     storage: AsyncStorage,
     privateStorage: createPrivateStorage(AsyncStorage, cipher),

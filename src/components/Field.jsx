@@ -56,7 +56,7 @@ export function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? noteId : undefined}
-          className={`min-w-0 flex-1 px-5 py-3 font-normal text-[16px] text-text placeholder:text-muted web:outline-none ${multiline ? 'min-h-32' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 px-5 py-3 font-normal text-[16px] text-text web:outline-none ${multiline ? 'min-h-32' : 'min-h-12'}`}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmOutlet } from '../context/ConfirmContext';
 import { CoveredContext } from '../context/CoveredContext';
@@ -15,7 +15,8 @@ export function Overlay({ visible, label, onClose, onDismiss, className = '', st
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On the web, typing during a fade would go to the dialog beneath.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={label}
       visible={visible && !isCovered}
       onRequestClose={onClose}

@@ -4,6 +4,7 @@ export { Card, Hero, Section } from './Card';
 export { Chip } from './Chip';
 export { ChoiceCard, ChoiceGroup } from './ChoiceCard';
 export { ConfirmProvider } from './ConfirmProvider';
+export { CrashBoundary } from './CrashBoundary';
 export { Dialog } from './Dialog';
 export { Field, FormField, Labelled } from './Field';
 export { FilterPills, Pill, PillRow } from './FilterPills';

@@ -26,6 +26,7 @@ export function readSettings() {
       projectId: required.FIREBASE_PROJECT_ID,
     },
     functionsUrl: `https://us-central1-${required.FIREBASE_PROJECT_ID}.cloudfunctions.net`,
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     operator: {
       dashboardUrl: required.DASHBOARD_URL,
       supportUrl: required.SUPPORT_URL,

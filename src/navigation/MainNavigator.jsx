@@ -6,9 +6,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { CoveredContext } from '../context/CoveredContext';
 import { linkFollowed, selectWaitingPath } from '../features/Links/linkSlice';
 import { useAccountSetup } from '../features/Profile/useAccountSetup';
 import { useIsWide } from '../hooks/useIsWide';
@@ -58,12 +59,13 @@ function useWaitingLink(navigation, isReady) {
 /** The signed-in app: one stack over the tabs, beside the sidebar on wide windows. */
 export function MainNavigator() {
   const isWide = useIsWide();
+  const isCovered = useContext(CoveredContext);
   const navigation = useNavigationContainerRef();
   const [screenName, setScreenName] = useState(null);
   const noteScreen = () => setScreenName(navigation.getCurrentRoute().name);
 
   useAccountSetup();
-  useWaitingLink(navigation, screenName !== null);
+  useWaitingLink(navigation, screenName !== null && !isCovered);
 
   return (
     <NavigationContainer

@@ -2,8 +2,9 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ConfirmProvider, Mark, ThemeScope, Toaster } from '../components';
+import { ConfirmProvider, CrashBoundary, Mark, ThemeScope, Toaster } from '../components';
 import { FONTS } from '../configs/fonts';
+import { usePorts } from '../context/PortsContext';
 import { selectAppearance } from '../features/Appearance/appearanceSlice';
 import { selectIsSessionKnown, selectUid } from '../features/Session/sessionSlice';
 import { SessionGate } from '../screens/Security/SessionGate';
@@ -32,6 +33,7 @@ function Navigator() {
 }
 
 export function Root() {
+  const { crashes } = usePorts();
   const [hasFonts, fontError] = useFonts(FONTS);
   const isSessionKnown = useSelector(selectIsSessionKnown);
   const appearance = useSelector(selectAppearance);
@@ -42,7 +44,7 @@ export function Root() {
   return (
     <ThemeScope scheme={isDark ? 'dark' : 'light'}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {isReady ? <Navigator /> : <Splash />}
+      <CrashBoundary onCrash={crashes.report}>{isReady ? <Navigator /> : <Splash />}</CrashBoundary>
       <Toaster />
     </ThemeScope>
   );

@@ -3,6 +3,8 @@ import { expect, expectAccessible, test } from '../browser/support/test.js';
 
 test('Free user signs up and buys credits', async ({ page }) => {
   await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Create an account' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@example.test`);
   await page.getByRole('textbox', { name: 'Password', exact: true }).fill('violet harbor kettle');

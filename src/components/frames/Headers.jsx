@@ -43,7 +43,7 @@ export function WideHeader({ title, subtitle, back, actions }) {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className={`flex-row items-center gap-2 ${useColumn()}`}
+      className={`z-10 -mb-3 flex-row items-center gap-2 bg-canvas pb-3 ${useColumn()}`}
       style={{ paddingTop: insets.top + 28 }}
     >
       {back}
