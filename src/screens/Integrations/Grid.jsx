@@ -2,7 +2,7 @@ import { Children, useState } from 'react';
 import { View } from 'react-native';
 
 /** Equal cells, as many to a row as fit at `minWidth`. `even` leaves no row part full. */
-export function Grid({ minWidth = 290, even = false, children }) {
+export function Grid({ minWidth, even = false, children }) {
   const [width, setWidth] = useState(0);
   const cells = Children.toArray(children);
   const suits = (count) => count * minWidth <= width && (!even || cells.length % count === 0);

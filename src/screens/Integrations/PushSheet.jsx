@@ -47,7 +47,9 @@ function Destination({ faxId, rule, connection, latest }) {
     <View className="flex-row items-center gap-3 border-t border-sunken pt-4">
       <ToolBadge tool={rule.tool} />
       <View aria-live="polite" className="flex-1 gap-0.5">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="caption" tone="muted">
           {latest?.reason ? reasonOf(latest.reason, latest) : sharingOf(shared)}
         </Text>

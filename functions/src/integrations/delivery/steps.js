@@ -97,7 +97,8 @@ async function writeRecord(ctx, delivery) {
       connector.write(api, target, content),
     );
   } catch (error) {
-    throw error.unsure && !connector.find ? new ToolError('unknowable') : error;
+    const canBeSettled = connector.find || connector.repeatable;
+    throw error.unsure && !canBeSettled ? new ToolError('unknowable') : error;
   }
 }
 

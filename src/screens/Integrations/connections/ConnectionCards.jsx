@@ -16,7 +16,7 @@ export function ConnectionCards({ connections }) {
 
   return (
     <>
-      <Grid>
+      <Grid minWidth={330}>
         {connections.map((connection) => {
           const { id, tool, label, status } = connection;
           const subject = `${aboutTool(connection).tool}, ${label}`;

@@ -16,10 +16,10 @@ const SAMPLE_IDS = { faxId: '8d41c2', marker: 'fw5c1e07a94b2d68f3e0a1' };
 function Line({ label, value }) {
   return (
     <View className="flex-row gap-3">
-      <Text variant="small" tone="muted" className="w-20">
+      <Text variant="small" tone="muted" className="w-20 shrink-0">
         {label}
       </Text>
-      <Text variant="small" className="flex-1">
+      <Text variant="small" className="min-w-0 flex-1">
         {value}
       </Text>
     </View>

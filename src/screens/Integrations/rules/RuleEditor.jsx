@@ -27,7 +27,7 @@ import { WhichFaxes } from './WhichFaxes';
 function useDeleteAction(rule, onDeleted) {
   const { t } = useTranslation('integrations');
   const confirm = useConfirm();
-  const [deleteRule] = useDeletePushRuleMutation();
+  const [deleteRule, { isLoading, isSuccess }] = useDeletePushRuleMutation();
 
   async function onPress() {
     const isSure = await confirm({
@@ -43,7 +43,13 @@ function useDeleteAction(rule, onDeleted) {
     }
   }
   return (
-    rule && { icon: 'trash-outline', label: t('editor.delete'), variant: 'secondary', onPress }
+    rule && {
+      icon: 'trash-outline',
+      label: t('editor.delete'),
+      variant: 'secondary',
+      disabled: isLoading || isSuccess,
+      onPress,
+    }
   );
 }
 
@@ -64,7 +70,7 @@ export function RuleEditor({ rule, firstConnection, connections }) {
   const connection = connections.find(({ id }) => id === values.connectionId) ?? firstConnection;
   const part = { control, connection };
 
-  useDiscardGuard(formState.isDirty && !saving.isSuccess);
+  useDiscardGuard(formState.isDirty && !saving.isSuccess && !deleteAction?.disabled);
   // Only after a render without the guard can the screen be left unasked.
   useEffect(() => {
     if (saving.isSuccess) navigation.popTo('Integrations');

@@ -50,14 +50,20 @@ export function RuleRow({ rule, connection, stacked }) {
   return (
     <View>
       <View className={stacked ? 'gap-0.5 pt-3.5' : 'flex-row items-center gap-3 py-1'}>
-        <View className={`flex-row flex-wrap items-center gap-2 ${stacked ? 'mb-1' : ''}`}>
-          {paused && <Chip tone="warning" icon="pause" label={t('rules.paused')} />}
-          <Chip tone={paused ? 'neutral' : 'info'} label={triggerOf(rule)} className="shrink" />
-          {!stacked && <Icon name="arrow-forward" size={16} tone="muted" />}
+        <View
+          className={
+            stacked ? 'gap-1.5' : 'flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2'
+          }
+        >
+          <View className="max-w-full flex-row flex-wrap items-center gap-2">
+            {paused && <Chip tone="warning" icon="pause" label={t('rules.paused')} />}
+            <Chip tone={paused ? 'neutral' : 'info'} label={triggerOf(rule)} className="shrink" />
+            {!stacked && <Icon name="arrow-forward" size={16} tone="muted" />}
+          </View>
+          <Text variant="strong" tone={paused ? 'muted' : 'text'} className="max-w-full">
+            {title}
+          </Text>
         </View>
-        <Text variant="strong" tone={paused ? 'muted' : 'text'} className={stacked ? '' : 'flex-1'}>
-          {title}
-        </Text>
         <Text variant="small" tone="muted" className={stacked ? '' : 'mr-3 max-w-56 text-right'}>
           {sharing}
         </Text>
