@@ -124,9 +124,8 @@ export async function faxTiff({
     const pdf = await linesPdf({ lines: pageLines, size, squareInches });
     const box = { left: 0, top: 0, width, height };
     const pixels = await greyPage(pdf, box);
-    const canvas = blankCanvas(width, height);
-    paste(canvas, pixels, box);
-    written.push({ width, height, dpi, strip: encodeG4(toBilevel(canvas)) });
+    const canvas = paste(blankCanvas(box), pixels, box);
+    written.push({ width, height, dpi, strip: encodeG4(toBilevel({ canvas })) });
   }
   return writeDocument(written);
 }

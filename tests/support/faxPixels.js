@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
-import { createWorker } from 'tesseract.js';
+import { createWorker, OEM, PSM } from 'tesseract.js';
 
 // Reads faxes back with other people's code: libtiff for the dots and Tesseract for the words.
 
@@ -34,7 +34,9 @@ export function inkIn({ data, width, height }, { left = 0, top = 0, right = 1, b
 export async function startReader() {
   const data = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
   const langPath = join(data, '4.0.0_best_int');
-  const worker = await createWorker('eng', 1, { langPath, cacheMethod: 'none' });
+  const worker = await createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  // Tesseract's own default. This package's takes a page for one block, and skips white on black.
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
   const read = async (tiff, page = 0) =>
     (await worker.recognize(await sharp(tiff, { page }).png().toBuffer())).data.text;
 

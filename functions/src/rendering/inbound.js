@@ -1,6 +1,5 @@
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { toBilevel } from './bilevel/index.js';
-import { blankCanvas } from './canvas.js';
 import { encodeG4 } from './format/g4.js';
 import { writeDocument } from './format/tiff.js';
 import { FAX_DPI, FAX_WIDTH } from './layout.js';
@@ -19,9 +18,8 @@ async function keepPage(page) {
   };
   checkPixels({ width, height });
 
-  const canvas = blankCanvas(width, height);
   const box = { left: 0, top: 0, width, height, rotation: 0 };
-  const strip = encodeG4(toBilevel(canvas, await page.draw(canvas, box)));
+  const strip = encodeG4(toBilevel(await page.draw(box, box)));
   return { width, height, dpi: { x: width / inchesWide, y: height / inchesLong }, strip };
 }
 

@@ -1,7 +1,6 @@
 import { limitProblem } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { toBilevel } from './bilevel/index.js';
-import { blankCanvas } from './canvas.js';
 import { countBlack } from './format/bitmap.js';
 import { encodeG4, withBlankRowsAbove } from './format/g4.js';
 import { writeDocument } from './format/tiff.js';
@@ -20,8 +19,7 @@ function warningFor(bitmap, box) {
 
 async function renderPage(page, rotation) {
   const { rows, box } = placePage(page, rotation);
-  const canvas = blankCanvas(FAX_WIDTH, rows);
-  const bitmap = toBilevel(canvas, await page.draw(canvas, box));
+  const bitmap = toBilevel(await page.draw({ width: FAX_WIDTH, height: rows }, box));
   return {
     width: FAX_WIDTH,
     height: HEADER_ROWS + rows,

@@ -22,7 +22,7 @@ const SHARPEN_DOTS = 3;
 function toneCurve(tiles, photograph) {
   const white = Math.max(
     MIN_RANGE,
-    percentile(photograph, (tile) => tiles.brightest[tile], 0.97),
+    percentile(photograph, (tile) => (tiles.brightest[tile] + tiles.darkest(tile)) >> 1, 0.97),
   );
   const darkest = percentile(photograph, (tile) => tiles.darkest(tile), 0.02);
   const black = Math.min(darkest, white - MIN_RANGE);

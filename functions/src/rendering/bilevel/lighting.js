@@ -19,6 +19,9 @@ const REACH_STEP = 3;
 /** Cameras sharpen, which draws fringes around ink that are up to a third brighter than the paper. */
 const withoutFringe = (tone) => (3 * tone) >> 2;
 
+/** Sharpening and JPEG also draw dark fringes along a step in the light. */
+const ringing = (step) => Math.round(step / 7);
+
 /** The paper's tone at one dot. A stroke has paper on both sides; a shadow's edge has it on one. */
 function paperAt(data, stride, at) {
   let paper = data[at];
@@ -39,20 +42,28 @@ function paperAt(data, stride, at) {
 
 /**
  * For each tile of a fill that must outlive the whitening, the tone of the paper around it. A shadow
- * or a desk reaches in from the picture's edge; a fill lies within it, or has light text on it.
+ * or a desk reaches in from the picture's edge; a fill lies within it, has light text on it, or is
+ * on a white that no camera gives.
  */
 function paperUnderFills(tiles, area, inPhotograph) {
   const frame = boundsOf([area.tiles[0], area.tiles.at(-1)], tiles.across);
-  const isWithin = ({ left, right, top, bottom }) =>
-    Math.min(left - frame.left, frame.right - right, top - frame.top, frame.bottom - bottom) > 1;
+  const isWithin = ({ left, right, top, bottom }, margin = 1) =>
+    Math.min(left - frame.left, frame.right - right, top - frame.top, frame.bottom - bottom) >
+    margin;
 
-  function paperAround({ body, lit, tone, bounds, isFlat, isSunken, hasDarkText, hasLightText }) {
+  // The tiles on the frame itself also hold the white of the margin.
+  const isInArea = (tile) => isWithin(boundsOf([tile], tiles.across), 0);
+
+  function paperAround(panel) {
+    const { body, lit, tone, bounds, isFlat, isBare, isSunken, hasDarkText, hasLightText } = panel;
     if (tone < UNLIT && !hasDarkText && body.length > 0.9 * area.tiles.length) return WHITE;
     if (!isSunken && !isFlat) return 0;
-    const paper = percentile(lit, (tile) => tiles.brightest[tile], 0.7);
+    const paper = percentile(lit.filter(isInArea), (tile) => tiles.brightest[tile], 0.7);
     const isKept = hasLightText
       ? isFlat || tone < PALEST_UNDER_LIGHT_TEXT * paper
-      : isWithin(bounds) && !hasDarkText && (isFlat || tone < DARKEST_SHADING * paper);
+      : (paper >= WHITE_ENOUGH || isWithin(bounds)) &&
+        !hasDarkText &&
+        (isBare || tone < DARKEST_SHADING * paper);
     return isKept ? paper : 0;
   }
 
@@ -121,7 +132,8 @@ export function evenOutLight(tiles, box, inPhotograph) {
       return tiles.whiten(tile);
 
     const isAtEdge = !underFills[tile] && withoutFringe(brightest[cell]) > paper;
-    if (isAtEdge) liftAcrossEdge(canvas, original, tiles.start(tile), paper, gains);
+    const dimSide = paper - darker(paper >> 2, ringing(brightest[cell] - paper));
+    if (isAtEdge) liftAcrossEdge(canvas, original, tiles.start(tile), dimSide, gains);
     else liftTile(canvas, tiles.start(tile), paper, gains[paper]);
     tiles.measureAgain(tile);
   });

@@ -38,9 +38,11 @@ function grow(tiles, seed, taken, reachedFrom) {
 function followLightText(tiles, { body, rim }, tone, reachedFrom) {
   const [seed] = body;
   const floor = percentile(body, (tile) => tiles.darkest(tile), 0.9);
+  // Scaling and sharpening darken a fill next to light text.
   const showsFill = (tile) =>
     tiles.brightest[tile] > tone + LIGHTER &&
-    Math.abs(tiles.darkest(tile) - floor) <= 2 * SAME_TONE;
+    tiles.darkest(tile) <= floor + 2 * SAME_TONE &&
+    tiles.darkest(tile) >= floor - 2 * SAME_TONE - (tiles.brightest[tile] - tone) / 4;
 
   const lit = rim.filter(showsFill);
   for (const tile of lit) {
@@ -59,7 +61,8 @@ function describe(tiles, grown, reachedFrom) {
   const { across, brightest } = tiles;
   const tone = percentile(body, (tile) => brightest[tile], 0.5);
   const lit = followLightText(tiles, grown, tone, reachedFrom);
-  const isOurs = (tile) => reachedFrom[tile] === body[0];
+  const isOurs = (tile) =>
+    reachedFrom[tile] === body[0] || Math.abs(brightest[tile] - tone) <= SAME_TONE;
   const isRowOurs = (tile) => isOurs(tile - 1) && isOurs(tile) && isOurs(tile + 1);
   const isInside = (tile) =>
     tile > across &&
@@ -69,16 +72,21 @@ function describe(tiles, grown, reachedFrom) {
     isRowOurs(tile + across);
 
   const darkMarks = countOf(body, (tile) => tiles.hasInk(tile));
-  const lightMarks = countOf(lit, (tile) => brightest[tile] > tone + 2 * LIGHTER && isInside(tile));
+  const hasClearEdge =
+    countOf(grown.rim, (it) => brightest[it] > tone + LIGHTER) > 0.7 * grown.rim.length;
+  const rimMarks = countOf(grown.rim, (tile) => tiles.darkest(tile) < 0.75 * tone);
+  const lightMarks = lit.filter((tile) => brightest[tile] > tone + 2 * LIGHTER && isInside(tile));
   return {
     ...grown,
-    lit,
+    lit: [...new Set([...grown.rim, ...lit])],
+    lightMarks,
     tone,
     isFlat: countOf(body, (tile) => tiles.contrast(tile) <= 1) > body.length / 4,
+    isBare: grown.isSunken && hasClearEdge && darkMarks + rimMarks < grown.rim.length / 10,
     inkShare: darkMarks / body.length,
     bounds: boundsOf(body, across),
     hasDarkText: darkMarks > body.length / 2 || body.some((it) => isInside(it) && tiles.hasInk(it)),
-    hasLightText: lightMarks >= MIN_TILES && lightMarks > darkMarks,
+    hasLightText: lightMarks.length >= Math.max(MIN_TILES, darkMarks + 1),
   };
 }
 
@@ -86,7 +94,9 @@ function describe(tiles, grown, reachedFrom) {
  * The fills on a page: shading, coloured bars, thick strokes. Each has
  * - `body`, the tiles in which nothing is lighter than the fill, and their `bounds` and `tone`
  * - `rim`, the lighter tiles next to those, and `lit`, all tiles where it meets something lighter
+ * - `lightMarks`, the lit tiles that are not on its edge
  * - `isFlat`, when it is free of noise, and `isSunken`, when nearly all around it is lighter
+ * - `isBare`, when nothing darker is on it or around it
  * - `hasDarkText`, and `hasLightText` when most of what is written on it is light
  */
 export function findPanels(tiles, inPhotograph) {

@@ -56,6 +56,14 @@ function surrounds(outer, inner) {
   return holdsMiddle && size(outer) >= size(inner);
 }
 
+/** A photograph on a page ends near its detail, and leaves out the bars and boxes that touch it. */
+function near({ left, right, top, bottom }, cells, across) {
+  return cells.filter((cell) => {
+    const [x, y] = [cell % across, Math.floor(cell / across)];
+    return Math.max(left - x, x - right, top - y, y - bottom) <= 2 * PATCH_RADIUS;
+  });
+}
+
 /** Numbers the blocks of each photograph in an image from 1. Paper, and the desk around it, get 0. */
 export function findPhotographs(blocks) {
   const numbers = new Uint16Array(blocks.values.length);
@@ -71,13 +79,16 @@ export function findPhotographs(blocks) {
   for (const cell of written) onPaper[cell] = 1;
   const paper = close({ ...blocks, values: onPaper }, 1).values;
 
-  const isPhotograph = (cells) =>
-    cells.some((it) => unique[it] && isAmidUnique(blocks, unique, it));
-  const isDesk = (cells) =>
-    written.length > 0 &&
-    surrounds(boundsOf(cells, blocks.across), boundsOf(written, blocks.across));
-  groupsOf(blocks, (cell) => !paper[cell])
-    .filter((cells) => isPhotograph(cells) && !isDesk(cells))
-    .forEach((cells, index) => cells.forEach((cell) => (numbers[cell] = index + 1)));
+  const { across } = blocks;
+  const isDesk = (cells) => surrounds(boundsOf(cells, across), boundsOf(written, across));
+  let count = 0;
+  for (const cells of groupsOf(blocks, (cell) => !paper[cell])) {
+    const detail = cells.filter((cell) => unique[cell] && isAmidUnique(blocks, unique, cell));
+    if (detail.length === 0) continue;
+    if (written.length === 0) return numbers.fill(1);
+    if (isDesk(cells)) continue;
+    count++;
+    for (const cell of near(boundsOf(detail, across), cells, across)) numbers[cell] = count;
+  }
   return numbers;
 }

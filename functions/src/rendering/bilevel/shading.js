@@ -2,7 +2,7 @@ import { WHITE } from '../canvas.js';
 import { setDot } from '../format/bitmap.js';
 import { findPanels, SAME_TONE } from './panels.js';
 import { threshold } from './threshold.js';
-import { brighter, TILE } from './tiles.js';
+import { TILE } from './tiles.js';
 
 const TOO_DARK_TO_WRITE_ON = 64;
 const DARK = 112;
@@ -11,6 +11,7 @@ const TOO_PALE_FOR_LIGHT_TEXT = 205;
 // The step in tone that earns a whitened fill an outline. An empty one is all there is to see.
 const OUTLINE_STEP = { written: 32, empty: 24 };
 const OUTLINE_DOTS = 2;
+const MARK_CONTRAST = 40;
 
 /** The stroke of a large letter or a marker pen, as against a box or a bar. */
 function isThickStroke({ body, rim, bounds, tone }) {
@@ -20,6 +21,9 @@ function isThickStroke({ body, rim, bounds, tone }) {
   return (!isBox || isBoldSpot) && body.length < 2 * rim.length;
 }
 
+/** Surely a fill, and not a chance patch in a noisy image. */
+const isDistinct = (panel) => panel.isFlat || panel.isBare || panel.hasLightText;
+
 function staysBlack(panel) {
   if (panel.tone < TOO_DARK_TO_WRITE_ON) return true;
   if (panel.hasLightText) return panel.tone < TOO_PALE_FOR_LIGHT_TEXT;
@@ -27,14 +31,16 @@ function staysBlack(panel) {
   return panel.tone < DARK || isThickStroke(panel);
 }
 
-function lowerGround(grounds, { across, brightest, count }, { body }) {
-  for (const tile of body) {
+function lowerGround(grounds, { across, brightest, count }, { body, lightMarks, tone }) {
+  function lowerAround(tile, ground) {
     for (let middle = tile - across; middle <= tile + across; middle += across) {
       for (let near = Math.max(0, middle - 1); near <= middle + 1 && near < count; near++) {
-        if (brightest[tile] < grounds[near]) grounds[near] = brightest[tile];
+        if (ground < grounds[near]) grounds[near] = ground;
       }
     }
   }
+  for (const tile of body) lowerAround(tile, brightest[tile]);
+  for (const tile of lightMarks) lowerAround(tile, tone);
 }
 
 function paintWhere(bitmap, tiles, tile, isBlack, holds) {
@@ -49,18 +55,17 @@ function paintWhere(bitmap, tiles, tile, isBlack, holds) {
   }
 }
 
-/** Keeps the shape of a whitened fill, and of any light marks on it. */
-function outline(bitmap, tiles, { rim, lit, tone, hasDarkText }) {
+/** Keeps the shape of a whitened fill. The line is on its light side, so light text turns black. */
+function outline(bitmap, tiles, { lit, tone, hasDarkText }) {
   const { data, stride } = tiles.canvas;
   const light = tone + OUTLINE_STEP[hasDarkText ? 'written' : 'empty'];
-  const brightestPair = (at, step) => brighter(data[at - step], data[at + step]);
+  const isFill = (at) => data[at] < light && data[at] >= tone - 2 * SAME_TONE;
+  const hasFillAt = (at, step) => isFill(at - step) || isFill(at + step);
   const isEdge = (at) =>
-    data[at] < light &&
-    data[at] >= tone - SAME_TONE &&
-    brighter(brightestPair(at, OUTLINE_DOTS), brightestPair(at, OUTLINE_DOTS * stride)) >= light;
+    data[at] >= light && (hasFillAt(at, OUTLINE_DOTS) || hasFillAt(at, OUTLINE_DOTS * stride));
 
   const edges = new Set();
-  for (const tile of rim.concat(lit)) {
+  for (const tile of lit) {
     if (tiles.brightest[tile] < light) continue;
     edges.add(tile);
     for (let side = 0; side < 4; side++) edges.add(tiles.beside(tile, side));
@@ -75,24 +80,28 @@ function outline(bitmap, tiles, { rim, lit, tone, hasDarkText }) {
 function reverseDarkText(bitmap, tiles, { body }) {
   const { data } = tiles.canvas;
   for (const tile of body) {
-    if (tiles.contrast(tile) < 40) continue;
+    paintWhere(bitmap, tiles, tile, true, () => true);
+    if (tiles.contrast(tile) < MARK_CONTRAST) continue;
     const middle = tiles.brightest[tile] - tiles.contrast(tile) / 2;
     paintWhere(bitmap, tiles, tile, false, (at) => data[at] < middle);
   }
 }
 
 /** Makes each fill all white or all black, whichever keeps what is written on it readable. */
-export function separateInk(tiles, { inImage, inPhotograph, isEvened }) {
-  // Once the light is evened out, a noisy patch that is still dark can only be ink.
-  const panels = findPanels(tiles, inPhotograph).filter((it) => it.isFlat || !isEvened[it.body[0]]);
+export function separateInk(tiles, { imageContrasts, inPhotograph, isEvened }) {
+  // Once the light is evened out, a noisy patch amid ink can only be more ink.
+  const panels = findPanels(tiles, inPhotograph).filter(
+    (it) => isDistinct(it) || !isEvened[it.body[0]],
+  );
   const whitened = new Set(panels.filter((panel) => !staysBlack(panel)));
 
-  const grounds = new Uint8Array(tiles.count);
-  for (let tile = 0; tile < tiles.count; tile++) grounds[tile] = inPhotograph[tile] ? 0 : WHITE;
+  const grounds = inPhotograph.includes(1)
+    ? inPhotograph.map((isLeftOut) => (isLeftOut ? 0 : WHITE))
+    : new Uint8Array(tiles.count).fill(WHITE);
   for (const panel of whitened) lowerGround(grounds, tiles, panel);
-  const bitmap = threshold(tiles.canvas, grounds, inImage);
+  const bitmap = threshold(tiles.canvas, grounds, imageContrasts);
 
-  for (const panel of panels.filter((it) => it.isFlat || !inImage[it.body[0]])) {
+  for (const panel of panels.filter((it) => isDistinct(it) || !imageContrasts[it.body[0]])) {
     if (whitened.has(panel)) outline(bitmap, tiles, panel);
     else if (panel.hasDarkText) reverseDarkText(bitmap, tiles, panel);
   }

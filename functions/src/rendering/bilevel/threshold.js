@@ -21,40 +21,42 @@ const darkestOfCross = (data, at, first, second) =>
   darker(darkestOfPair(data, at, first), darkestOfPair(data, at, second));
 
 /** A dot of a middle tone is ink if it is nearer to the core of its stroke than to the ground. */
-function isInk(data, stride, at, ground, isImage) {
+function isInk(data, stride, at, ground, imageContrast) {
   const twiceAsDeep = 2 * data[at] - ground;
   let core = data[at];
   if (at >= 4 * stride && at + 4 * stride < data.length) {
     core = darker(core, darkestOfCross(data, at, 1, stride));
     if (core <= twiceAsDeep) return false;
     core = darker(core, darkestOfCross(data, at, stride - 1, stride + 1));
-    for (let reach = 2; isImage && reach <= 4; reach += 2) {
+    for (let reach = 2; imageContrast > 0 && reach <= 4; reach += 2) {
       core = darker(core, darkestOfCross(data, at, reach, reach * stride));
     }
   }
-  return core > twiceAsDeep && ground - core >= (isImage ? IMAGE_CONTRAST : DRAWN_CONTRAST);
+  return core > twiceAsDeep && ground - core >= (imageContrast || DRAWN_CONTRAST);
 }
 
 /** The 32 dots from quad `first`, which lie in four tiles from `firstTile`. */
-function thresholdWord({ data, quads, stride }, first, firstTile, grounds, inImage) {
+function thresholdWord({ data, quads, stride }, first, firstTile, grounds, imageContrasts) {
   let bits = 0;
   for (let index = 0; index < 8; index++) {
     const tile = firstTile + (index >> 1);
     const ground = grounds[tile];
+    const marked = below(quads[first + index], Math.max(0, ground - (DRAWN_CONTRAST >> 1)));
+    if (marked === 0) continue;
     let black = below(quads[first + index], (ground + 1) >> 1);
-    let unsure = below(quads[first + index], Math.max(0, ground - (DRAWN_CONTRAST >> 1))) & ~black;
+    let unsure = marked & ~black;
     while (unsure !== 0) {
       const dot = Math.clz32(unsure) - 28;
       unsure ^= 8 >> dot;
       const at = ((first + index) << 2) + dot;
-      if (isInk(data, stride, at, ground, inImage[tile] === 1)) black |= 8 >> dot;
+      if (isInk(data, stride, at, ground, imageContrasts[tile])) black |= 8 >> dot;
     }
-    bits = (bits << 4) | black;
+    bits |= black << (28 - 4 * index);
   }
   return bits;
 }
 
-function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, inImage) {
+function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, imageContrasts) {
   const { quads } = canvas;
   for (let column = 0, word = y * wordsPerRow; column < wordsPerRow; column++, word++) {
     const first = word << 3;
@@ -71,16 +73,17 @@ function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, inImage) {
       greys = (quad ^ (quad >> 1)) & LOW_BITS;
     }
     const firstTile = ((y >> 3) * wordsPerRow + column) << 2;
-    words[word] = greys === 0 ? bits : thresholdWord(canvas, first, firstTile, grounds, inImage);
+    words[word] =
+      greys === 0 ? bits : thresholdWord(canvas, first, firstTile, grounds, imageContrasts);
   }
 }
 
 /**
  * Blackens every stroke, however pale, out to half its depth. `grounds` gives the tone that counts
- * as white in each tile, and `inImage` the tiles whose edges are soft.
+ * as white in each tile, and `imageContrasts` the depth that ink needs in those of an image.
  */
-export function threshold(canvas, grounds, inImage) {
+export function threshold(canvas, grounds, imageContrasts) {
   const bitmap = blankBitmap(canvas);
-  for (let y = 0; y < canvas.height; y++) thresholdRow(canvas, y, bitmap, grounds, inImage);
+  for (let y = 0; y < canvas.height; y++) thresholdRow(canvas, y, bitmap, grounds, imageContrasts);
   return bitmap;
 }

@@ -104,11 +104,16 @@ const belowZero = (value) => value & (value >> 31);
 export const darker = (a, b) => a + belowZero(b - a);
 export const brighter = (a, b) => a - belowZero(a - b);
 
+const hasWhiteDot = (quad) => ((~quad - 0x01010101) & quad & 0x80808080) !== 0;
+
 function brightestFrom(canvas, start) {
-  const { data, stride } = canvas;
+  const { data, quads, stride } = canvas;
+  for (let y = 0, at = start >> 2; y < TILE; y++, at += stride >> 2) {
+    if (hasWhiteDot(quads[at]) || hasWhiteDot(quads[at + 1])) return WHITE;
+  }
   let tone = data[start];
-  if (tone === WHITE || isOneTone(canvas, start)) return tone;
-  for (let y = 0, at = start; y < TILE && tone < WHITE; y++, at += stride) {
+  if (isOneTone(canvas, start)) return tone;
+  for (let y = 0, at = start; y < TILE; y++, at += stride) {
     for (let x = 0; x < TILE; x++) tone = brighter(tone, data[at + x]);
   }
   return tone;

@@ -21,12 +21,17 @@ class BitWriter {
     this.bytes = larger;
   }
 
+  /** Always stores three bytes, and keeps those that are full: quicker than asking how many are. */
   write(value, bitCount) {
-    this.pending = (this.pending << bitCount) | value;
-    for (this.pendingBits += bitCount; this.pendingBits >= 8; this.pendingBits -= 8) {
-      this.bytes[this.length++] = this.pending >> (this.pendingBits - 8);
-    }
-    this.pending &= 0xff;
+    const { bytes, length } = this;
+    const total = this.pendingBits + bitCount;
+    const bits = this.pending | (value << (24 - total));
+    bytes[length] = bits >> 16;
+    bytes[length + 1] = bits >> 8;
+    bytes[length + 2] = bits;
+    this.length = length + (total >> 3);
+    this.pending = (bits << (total & 24)) & 0xffffff;
+    this.pendingBits = total & 7;
   }
 
   writeCode(code) {
@@ -137,7 +142,7 @@ export function fillBlankRows(strip, band) {
   }
   const words = band.words.slice().fill(0, (band.height - 1) * band.wordsPerRow);
   const writer = writeRows({ ...band, words });
-  writer.reserve(strip.length);
+  writer.reserve(strip.length + 4);
   for (let at = blankBytes; at < strip.length; at++) writer.write(strip[at], 8);
   return writer.finish();
 }

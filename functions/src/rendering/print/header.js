@@ -2,7 +2,6 @@ import { buffer } from 'node:stream/consumers';
 import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import PDFDocument from 'pdfkit';
 import { toBilevel } from '../bilevel/index.js';
-import { blankCanvas } from '../canvas.js';
 import { fillBlankRows } from '../format/g4.js';
 import { readDocument, writeDocument } from '../format/tiff.js';
 import { FAX_DPI, FAX_WIDTH, HEADER_ROWS } from '../layout.js';
@@ -35,11 +34,7 @@ function drawBands(pageCount, { sender, senderNumber, at, timeZone }) {
   return buffer(pdf);
 }
 
-async function bitmapOf(band) {
-  const canvas = blankCanvas(BAND.width, BAND.height);
-  await band.draw(canvas, BAND);
-  return toBilevel(canvas);
-}
+const bitmapOf = async (band) => toBilevel(await band.draw(BAND, BAND));
 
 /** 47 CFR 68.318(d) wants the date, the time, the sender and the sender's number on a fax. */
 export async function stampHeader({ document, ...line }) {

@@ -1,8 +1,14 @@
 const DATE = { year: 'numeric', month: 'short', day: 'numeric' };
 const TIME = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' };
 
-const format = (at, timeZone, parts) =>
-  new Intl.DateTimeFormat('en-US', { ...parts, timeZone: timeZone ?? 'UTC' }).format(at);
+/** A device may name a zone that the server doesn't know. That must not hold up a fax. */
+function format(at, timeZone, parts) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...parts, timeZone: timeZone ?? 'UTC' }).format(at);
+  } catch {
+    return new Intl.DateTimeFormat('en-US', { ...parts, timeZone: 'UTC' }).format(at);
+  }
+}
 
 /** "Mar 4, 2031, 9:05 AM EST" */
 export const toMinute = (at, timeZone) => format(at, timeZone, { ...DATE, ...TIME });

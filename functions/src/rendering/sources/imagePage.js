@@ -1,7 +1,7 @@
 import { pageSize, warpPage } from '@faxwren/domain/scan/warp.js';
 import sharp from 'sharp';
 import { turned } from '../boxes.js';
-import { paste } from '../canvas.js';
+import { blankCanvas, paste } from '../canvas.js';
 
 // Its cache would keep decoded pages, and their memory, after a fax is done.
 sharp.cache(false);
@@ -13,6 +13,14 @@ export const fromRaw = ({ data, width, height, channels = 1 }) =>
 export const loadImage = (bytes, options) =>
   sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false, ...options });
 
+/** sharp's own conversion works in linear light before scaling, which triples a photo's time. */
+export function greyInPlace(colours, { red = 0, blue = 2 } = {}) {
+  for (let dot = 0, at = 0; at < colours.length; dot++, at += 3) {
+    colours[dot] = (77 * colours[at + red] + 150 * colours[at + 1] + 29 * colours[at + blue]) >> 8;
+  }
+  return colours.subarray(0, colours.length / 3);
+}
+
 /**
  * Greyscale pixels of exactly this size, after a clockwise `rotation`. `dots` is the size of a
  * black-and-white image, whose rows are only repeated if it is already as wide as wanted.
@@ -20,19 +28,19 @@ export const loadImage = (bytes, options) =>
 export async function greyPixels(image, { width, height, rotation = 0 }, dots) {
   const size = turned({ width, height }, rotation);
   const kernel = dots?.width === size.width && dots.height <= size.height ? 'nearest' : 'cubic';
-  const data = await image
+  const isGrey = (await image.metadata()).channels < 3;
+  const scaled = await image
     .flatten({ background: 'white' })
-    .greyscale()
     .resize({ ...size, fit: 'fill', kernel })
-    .toColourspace('b-w')
+    .toColourspace(isGrey ? 'b-w' : 'srgb')
     .raw()
     .toBuffer();
-  return rotatePixels({ data, ...size }, rotation);
+  return rotatePixels({ data: isGrey ? scaled : greyInPlace(scaled), ...size }, rotation);
 }
 
 export async function rotatePixels(pixels, rotation) {
   if (rotation === 0) return pixels;
-  const data = await fromRaw(pixels).rotate(rotation).greyscale().raw().toBuffer();
+  const data = await fromRaw(pixels).rotate(rotation).toColourspace('b-w').raw().toBuffer();
   return { data, ...turned(pixels, rotation) };
 }
 
@@ -42,7 +50,7 @@ function croppedPage(photo, read, corners) {
   return {
     ...sheet,
     isPaper: true,
-    async draw(canvas, box) {
+    async draw(canvasSize, box) {
       const { width } = turned(box, box.rotation);
       // The warp samples points, so detail much finer than the fax would come through as noise.
       const scale = Math.min(1, (1.5 * width) / sheet.width);
@@ -52,8 +60,8 @@ function croppedPage(photo, read, corners) {
       };
       const pixels = await read((image) => greyPixels(image, size));
       const straight = warpPage({ ...pixels, channels: 1 }, corners, { width });
-      paste(canvas, await greyPixels(fromRaw(straight), box), box);
-      return [box];
+      const fitted = await greyPixels(fromRaw(straight), box);
+      return { canvas: paste(blankCanvas(canvasSize), fitted, box), imageBoxes: [box] };
     },
   };
 }
@@ -71,9 +79,10 @@ export function imagePage({ read, pixels, inches, isBilevel = false }) {
     isPaper: isBilevel,
     dots,
     crop: (corners) => croppedPage(pixels, read, corners),
-    async draw(canvas, box) {
-      paste(canvas, await read((image) => greyPixels(image, box, dots)), box);
-      return isBilevel ? [] : [box];
+    async draw(canvasSize, box) {
+      const fitted = await read((image) => greyPixels(image, box, dots));
+      const canvas = paste(blankCanvas(canvasSize), fitted, box);
+      return { canvas, imageBoxes: isBilevel ? [] : [box] };
     },
     picture: ({ width, height }) =>
       read((image) =>

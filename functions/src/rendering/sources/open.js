@@ -19,7 +19,7 @@ function openerFor(bytes) {
  * - `width` and `height`, upright; in inches when `isSized`
  * - `dots`, its own size, when it is one black-and-white image
  * - `dpi` when it is sized and mostly one image, and `isPaper` when it is unsized but surely a sheet
- * - `draw(canvas, box)`, which gives the boxes that it filled from grey or colour images
+ * - `draw(canvasSize, box)`, which gives the argument of `toBilevel`, to be used at once
  * - `picture(size)` as a PNG, and for images `crop(corners)`
  */
 export async function openSource(data, { salvage = false } = {}) {

@@ -2,10 +2,12 @@ import { MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { isCutShort, valueOfKey } from './pdfBytes.js';
 import { loadDocument } from './pdfDocument.js';
+import { standInFor } from './pdfFonts.js';
 import { discardPdfium, loadPdfium } from './pdfium.js';
 import { pdfPage } from './pdfPage.js';
 
 const DYNAMIC_XFA = 2;
+const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
 
 const missingFont = () =>
   new Refusal(
@@ -47,12 +49,15 @@ export async function openPdf(bytes, { salvage }) {
     throw problem;
   }
 
-  // Better a plainer typeface than a missing letter. A document keeps its fonts, so it takes a second.
-  let inArimo;
-  function withPageInArimo(index, use) {
-    inArimo ??= loadDocument(pdfium, bytes, { usesArimoForAll: true });
-    return inArimo.withPage(index, (loaded) => {
-      if (loaded.lacksLetters && !salvage) throw missingFont();
+  // Better a plainer typeface than a missing letter. A document keeps the fonts that it has loaded,
+  // so each stand-in takes a copy of its own.
+  const copies = new Map();
+  async function withStandIn(characters, index, use) {
+    const { standInFont, lacks } = await standInFor(characters);
+    if (!copies.has(standInFont))
+      copies.set(standInFont, loadDocument(pdfium, bytes, { standInFont }));
+    return copies.get(standInFont).withPage(index, (loaded) => {
+      if (LETTER_OR_DIGIT.test(lacks + loaded.lost) && !salvage) throw missingFont();
       return use(pdfPage(pdfium, loaded));
     });
   }
@@ -60,7 +65,7 @@ export async function openPdf(bytes, { salvage }) {
   const withPage = (index, use) =>
     survivingCrash(pdfium, () =>
       document.withPage(index, (loaded) =>
-        loaded.lacksLetters ? withPageInArimo(index, use) : use(pdfPage(pdfium, loaded)),
+        loaded.lost ? withStandIn(loaded.lost, index, use) : use(pdfPage(pdfium, loaded)),
       ),
     );
 
@@ -75,8 +80,7 @@ export async function openPdf(bytes, { salvage }) {
       }
     },
     close() {
-      document.close();
-      inArimo?.close();
+      for (const open of [document, ...copies.values()]) open.close();
     },
   };
 }

@@ -1,9 +1,9 @@
 import { refusal } from '@faxwren/domain/refusal.js';
 import { addMissingAppearances, surveyPage } from './pdfObjects.js';
-import { losesText } from './pdfText.js';
+import { lostCharacters } from './pdfText.js';
 
-/** A PDF held open in PDFium. With `usesArimoForAll`, Arimo stands in for every font it lacks. */
-export function loadDocument(pdfium, bytes, { usesArimoForAll = false } = {}) {
+/** A PDF held open in PDFium. `standInFont` replaces every Western font that it doesn't embed. */
+export function loadDocument(pdfium, bytes, { standInFont = 0 } = {}) {
   const memory = pdfium.malloc(bytes.length);
   pdfium.view(memory, bytes.length).set(bytes);
   const handle = pdfium.FPDF_LoadMemDocument(memory, bytes.length, '');
@@ -16,15 +16,15 @@ export function loadDocument(pdfium, bytes, { usesArimoForAll = false } = {}) {
   const form = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
 
   async function withPage(index, use) {
-    pdfium.usesArimoForAll = usesArimoForAll;
+    pdfium.standInFont = standInFont;
     const page = pdfium.FPDF_LoadPage(handle, index);
     if (!page) throw refusal('unreadable_pdf');
     pdfium.FORM_OnAfterLoadPage(page, form);
     try {
       addMissingAppearances(pdfium, page);
       const { images, fonts } = surveyPage(pdfium, page);
-      const lacksLetters = losesText(pdfium, { page, form }, fonts);
-      return await use({ page, form, bytes, images, lacksLetters });
+      const lost = lostCharacters(pdfium, { page, form }, fonts);
+      return await use({ page, form, bytes, images, lost });
     } finally {
       pdfium.FORM_OnBeforeClosePage(page, form);
       pdfium.FPDF_ClosePage(page);

@@ -1,27 +1,38 @@
 import { readFileSync, statSync } from 'node:fs';
 import { FONTS, pathOfFont } from '../fontFiles.js';
 
-// The Windows character sets by which PDFium asks. A font's handle is its character set plus 1.
+// PDFium asks by Windows character set. A font's handle is its place in this list, from 1.
 const [ANSI, SYMBOL] = [0, 2];
-const FALLBACKS = new Map([
-  [128, FONTS.japanese],
-  [129, FONTS.korean],
-  [134, FONTS.chinese],
-  [136, FONTS.chinese],
-]);
+const FALLBACKS = [
+  { file: FONTS.korean, charsets: [129], script: /\p{sc=Hangul}/u },
+  { file: FONTS.japanese, charsets: [128], script: /[\p{sc=Hiragana}\p{sc=Katakana}]/u },
+  { file: FONTS.chinese, charsets: [134, 136], script: /\p{sc=Han}/u },
+  // Vietnamese, Greek, Cyrillic and Hebrew, with the widths of Helvetica.
+  { file: FONTS.arimo, charsets: [ANSI], script: /./ },
+];
 const WHOLE_FILE = 0;
+
+const handleWhere = (fits) => FALLBACKS.findIndex(fits) + 1 || FALLBACKS.length;
+
+/** The `standInFont` likeliest to have these characters, and those of them that it `lacks`. */
+export async function standInFor(characters) {
+  const { openSync } = await import('fontkit');
+  const standInFont = handleWhere(({ script }) => script.test(characters));
+  const face = openSync(pathOfFont(FALLBACKS[standInFont - 1].file));
+  const lacks = [...characters].filter((it) => !face.hasGlyphForCodePoint(it.codePointAt(0)));
+  return { standInFont, lacks: lacks.join('') };
+}
 
 /** Without these, text in a font that the PDF names but doesn't embed is drawn as nothing. */
 export function offerFallbackFonts(pdfium) {
-  const { addFunction, setValue, stringToUTF8, UTF8ToString } = pdfium.runtime;
+  const { addFunction, setValue, stringToUTF8 } = pdfium.runtime;
+  const fontOf = (handle) => FALLBACKS[handle - 1].file;
 
-  const fontOf = (handle) => FALLBACKS.get(handle - 1) ?? FONTS.arimo;
-
-  // PDFium's own fonts serve Western text well. A letter they lack is looked for in "Helvetica", so
-  // that one is Arimo, which has its widths and also Vietnamese, Greek, Cyrillic and Hebrew.
-  function mapFont(_self, _weight, _italic, charset, _pitch, face) {
-    const wantsArimo = pdfium.usesArimoForAll || UTF8ToString(face) === 'Helvetica';
-    return charset === SYMBOL || (charset === ANSI && !wantsArimo) ? 0 : charset + 1;
+  /** 0 leaves it to PDFium's own fonts, which serve Western text. */
+  function mapFont(_self, _weight, _italic, charset) {
+    if (charset === SYMBOL) return 0;
+    if (charset === ANSI) return pdfium.standInFont;
+    return handleWhere(({ charsets }) => charsets.includes(charset));
   }
 
   function getFontData(_self, handle, table, buffer, size) {
@@ -47,7 +58,7 @@ export function offerFallbackFonts(pdfium) {
     GetFont: 0,
     GetFontData: addFunction(getFontData, 'iiiiii'),
     GetFaceName: addFunction(getFaceName, 'iiiii'),
-    GetFontCharset: addFunction((_self, handle) => handle - 1, 'iii'),
+    GetFontCharset: addFunction((_self, handle) => FALLBACKS[handle - 1].charsets[0], 'iii'),
     DeleteFont: 0,
   });
   const info = pdfium.malloc(4 * fields.length);

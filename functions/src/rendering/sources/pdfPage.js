@@ -1,8 +1,8 @@
 import { intersection, isSameSize, joinTouching } from '../boxes.js';
-import { paste, WHITE } from '../canvas.js';
+import { blankCanvas, canvasOver, WHITE } from '../canvas.js';
 import { fromRaw } from './imagePage.js';
 import { boxOfImage } from './pdfObjects.js';
-import { encodingOf, scaleScan } from './pdfScans.js';
+import { drawScans, encodingOf } from './pdfScans.js';
 
 const POINTS_PER_INCH = 72;
 const WITH_ANNOTATIONS = 0x01;
@@ -11,43 +11,42 @@ const SHARP_TEXT = 0x1000;
 const GREY = { format: 1, flags: WITH_ANNOTATIONS | SHARP_TEXT };
 const COLOUR = { format: 3, flags: WITH_ANNOTATIONS | RED_FIRST };
 
-/** Draws the page, with its annotations and form values, over what is in `box` of some pixels. */
-function render(pdfium, { page, form }, { data, stride }, box, { format, flags }) {
-  const { left = 0, top = 0, width, height, rotation = 0 } = box;
-  const memory = pdfium.malloc(data.length + stride);
-  pdfium.view(memory, data.length).set(data);
-  const corner = memory + top * stride + left;
+/** Draws the page, with its annotations and form values, over the pixels at `corner` in memory. */
+function render(pdfium, { page, form }, { corner, stride }, box, { format, flags }) {
+  const { width, height, rotation = 0 } = box;
   const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, format, corner, stride);
   pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, rotation / 90, flags);
   pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, rotation / 90, flags);
-  data.set(pdfium.view(memory, data.length));
   pdfium.FPDFBitmap_Destroy(bitmap);
-  pdfium.free(memory);
 }
 
-async function draw(pdfium, loaded, images, canvas, box) {
+/** The canvas is in PDFium's own memory, which saves copying it there and back. */
+async function draw(pdfium, loaded, images, size, box) {
+  let memory;
+  const blank = blankCanvas(size, (length) =>
+    pdfium.view((memory = pdfium.scratch(length)), length),
+  );
+  const canvas = () => canvasOver(pdfium.view(memory, blank.stride * blank.rows), blank);
+
   const placed = images.map((it) => ({ ...it, box: boxOfImage(pdfium, loaded.page, it, box) }));
-  for (const image of placed) {
-    const isWhole = isSameSize(intersection(image.box, box), image.box);
-    const scaled = isWhole && (await scaleScan(pdfium, loaded, image));
-    if (!scaled) continue;
-    paste(canvas, scaled, image.box);
-    pdfium.FPDFPageObj_SetIsActive(image.object, false);
-  }
-  render(pdfium, loaded, canvas, box, GREY);
+  const onPage = placed.filter((it) => isSameSize(intersection(it.box, box), it.box));
+  await drawScans(pdfium, loaded, onPage, canvas);
+  const corner = memory + box.top * blank.stride + box.left;
+  render(pdfium, loaded, { corner, stride: blank.stride }, box, GREY);
 
   const toned = placed.filter((it) => it.bitsPerPixel !== 1).map((it) => intersection(it.box, box));
-  return joinTouching(toned.filter(({ width, height }) => width > 0 && height > 0));
+  const imageBoxes = joinTouching(toned.filter(({ width, height }) => width > 0 && height > 0));
+  return { canvas: canvas(), imageBoxes };
 }
 
 function picture(pdfium, loaded, size) {
   const stride = 4 * size.width;
-  const data = Buffer.alloc(stride * size.height, WHITE);
-  render(pdfium, loaded, { data, stride }, size, COLOUR);
-  return fromRaw({ ...size, data, channels: 4 })
-    .removeAlpha()
-    .png()
-    .toBuffer();
+  const length = stride * size.height;
+  const corner = pdfium.scratch(length);
+  pdfium.view(corner, length).fill(WHITE);
+  render(pdfium, loaded, { corner, stride }, size, COLOUR);
+  const pixels = { ...size, data: pdfium.view(corner, length).slice(), channels: 4 };
+  return fromRaw(pixels).removeAlpha().png().toBuffer();
 }
 
 /** The size of the one upright black-and-white image that fills the page, if there is one. */
@@ -70,7 +69,7 @@ export function pdfPage(pdfium, loaded) {
     dpi: Math.sqrt(pixels / (width * height)),
     isSized: true,
     dots: dotsOf(pdfium, page, images),
-    draw: (canvas, box) => draw(pdfium, loaded, images, canvas, box),
+    draw: (size, box) => draw(pdfium, loaded, images, size, box),
     picture: (size) => picture(pdfium, loaded, size),
   };
 }

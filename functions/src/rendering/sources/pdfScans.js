@@ -1,8 +1,9 @@
 import { formatOf } from '@faxwren/domain/fileFormat.js';
 import { refusal } from '@faxwren/domain/refusal.js';
 import { turned } from '../boxes.js';
+import { paste } from '../canvas.js';
 import { scaleG4 } from '../format/g4Scaler.js';
-import { fromRaw, greyPixels, loadImage, rotatePixels } from './imagePage.js';
+import { fromRaw, greyInPlace, greyPixels, loadImage, rotatePixels } from './imagePage.js';
 import { dictionaryOf } from './pdfBytes.js';
 
 // PDFium is slow to scale an image. So a large one that simply lies on the paper is scaled here,
@@ -29,11 +30,12 @@ export function encodingOf(pdfium, page, { object }) {
   return { filter, bitsPerPixel, colourSpace };
 }
 
-function coversEarlierObject(pdfium, page, { object, index }) {
+function coversUndrawnObject(pdfium, page, { object, index }, drawn) {
   const boundsOf = (it) =>
     pdfium.values(Float32Array, 4, (...sides) => pdfium.FPDFPageObj_GetBounds(it, ...sides));
   const [left, bottom, right, top] = boundsOf(object);
   for (let at = 0; at < index; at++) {
+    if (drawn.has(at)) continue;
     const other = boundsOf(pdfium.FPDFPage_GetObject(page, at));
     if (other[0] < right && other[2] > left && other[1] < top && other[3] > bottom) return true;
   }
@@ -48,16 +50,14 @@ function isInLayer(pdfium, object) {
   });
 }
 
-function liesOnPaper(pdfium, page, image) {
-  const { object, index, box } = image;
+function liesFlat(pdfium, { object, index, box }) {
   return (
     index !== undefined &&
     box.rotation !== undefined &&
     box.width * box.height >= MIN_DOTS &&
     !pdfium.FPDFPageObj_HasTransparency(object) &&
     pdfium.FPDFClipPath_CountPaths(pdfium.FPDFPageObj_GetClipPath(object)) <= 0 &&
-    !isInLayer(pdfium, object) &&
-    !coversEarlierObject(pdfium, page, image)
+    !isInLayer(pdfium, object)
   );
 }
 
@@ -90,14 +90,6 @@ function scaleCoded(pdfium, image, dictionary) {
   return formatOf(jpeg) === 'jpeg' ? scaleJpeg(jpeg, image).catch(() => null) : null;
 }
 
-/** PDFium's colours come blue first, which sharp can't take. */
-function greyInPlace(row) {
-  for (let x = 0, at = 0; at < row.length; x++, at += 3) {
-    row[x] = (29 * row[at] + 150 * row[at + 1] + 77 * row[at + 2]) >> 8;
-  }
-  return row.subarray(0, row.length / 3);
-}
-
 function copyAsGrey(pdfium, bitmap) {
   const channels = CHANNELS_OF_FORMAT[pdfium.FPDFBitmap_GetFormat(bitmap)];
   if (!channels) return null;
@@ -107,7 +99,7 @@ function copyAsGrey(pdfium, bitmap) {
   const data = Buffer.allocUnsafe(width * height);
   for (let y = 0; y < height; y++) {
     const row = pdfium.view(first + y * stride, width * channels);
-    data.set(channels === 1 ? row : greyInPlace(row), y * width);
+    data.set(channels === 1 ? row : greyInPlace(row, { blue: 0, red: 2 }), y * width);
   }
   return { data, width, height };
 }
@@ -123,11 +115,24 @@ function scaleDecoded(pdfium, { object, box, width, height, bitsPerPixel }) {
   return pixels && greyPixels(fromRaw(pixels), box, dots);
 }
 
-/** The image in grey at the size of its box, or null to leave it to PDFium. */
-export async function scaleScan(pdfium, { page, bytes }, image) {
-  if (!liesOnPaper(pdfium, page, image)) return null;
+async function drawScan(pdfium, bytes, image, canvas) {
   const raw = pdfium.bytes((...out) => pdfium.FPDFImageObj_GetImageDataRaw(image.object, ...out));
   const dictionary = dictionaryOf(bytes, raw);
-  if (!dictionary || SEE_THROUGH.test(dictionary)) return null;
-  return (await scaleCoded(pdfium, image, dictionary)) ?? scaleDecoded(pdfium, image);
+  if (!dictionary || SEE_THROUGH.test(dictionary)) return false;
+
+  const pixels =
+    (await scaleCoded(pdfium, image, dictionary)) ?? (await scaleDecoded(pdfium, image));
+  if (pixels) paste(canvas(), pixels, image.box);
+  return Boolean(pixels);
+}
+
+/** Draws the images that it can on `canvas()`, and has PDFium leave those out. */
+export async function drawScans(pdfium, { page, bytes }, images, canvas) {
+  const drawn = new Set();
+  for (const image of images) {
+    if (!liesFlat(pdfium, image) || coversUndrawnObject(pdfium, page, image, drawn)) continue;
+    if (!(await drawScan(pdfium, bytes, image, canvas))) continue;
+    drawn.add(image.index);
+    pdfium.FPDFPageObj_SetIsActive(image.object, false);
+  }
 }

@@ -10,6 +10,7 @@ async function start() {
   const runtime = api.pdfium;
   const { malloc, free } = runtime.wasmExports;
   const results = malloc(64);
+  let scratch = 0;
 
   const pdfium = Object.assign(api, {
     runtime,
@@ -17,6 +18,11 @@ async function start() {
     free,
     /** A view of PDFium's memory, good until the next call into it. */
     view: (pointer, length) => runtime.HEAPU8.subarray(pointer, pointer + length),
+    /** A pointer to `length` bytes, good until they are next asked for. */
+    scratch(length) {
+      free(scratch);
+      return (scratch = malloc(length));
+    },
     /** The `count` 32-bit values that `call` writes to the pointers it is given. */
     values(ArrayType, count, call) {
       runtime.HEAPU8.fill(0, results, results + 4 * count);

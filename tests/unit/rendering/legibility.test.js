@@ -1,0 +1,82 @@
+import { grayscale } from 'pdf-lib';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { photo } from '../../support/documents.js';
+import { dotsOf, inkIn, startReader } from '../../support/faxPixels.js';
+import {
+  hardShadow,
+  paleTextPage,
+  photographedPage,
+  shadedFormPage,
+} from '../../support/testPages.js';
+import { onePage, rendered, renderedDots } from './helpers.js';
+
+let reader;
+beforeAll(async () => {
+  reader = await startReader();
+});
+afterAll(() => reader.stop());
+
+test('pale and coloured text can be read', async () => {
+  const { bytes, words } = await paleTextPage(8);
+  expect(await reader.recall(await rendered(bytes), words)).toBeGreaterThanOrEqual(0.95);
+});
+
+test('text on shading, and white text on dark, can be read', async () => {
+  const { bytes, words } = await shadedFormPage();
+  expect(await reader.recall(await rendered(bytes), words)).toBeGreaterThanOrEqual(0.95);
+});
+
+test('paper that fades from grey 220 to 90 arrives white, legible at both ends', async () => {
+  const lines = ['MEMBER 00042', ...Array(31).fill(''), 'MEMBER 00042'];
+  const document = await rendered(await photo({ lines, light: (_x, y) => 220 - 130 * y, ink: 30 }));
+  expect((await reader.read(document)).match(/MEMBER 00042/g)).toHaveLength(2);
+  expect(inkIn(await dotsOf(document)).share).toBeLessThan(0.01);
+});
+
+test('a tilted page under a hard shadow is straightened and loses at most 2% of its words', async () => {
+  const { bytes, words } = await photographedPage(hardShadow);
+  const tilt = (8 * Math.PI) / 180;
+  const onDesk = sharp(bytes).rotate(8, { background: '#402818' }).jpeg({ quality: 90 });
+  const { data, info } = await onDesk.toBuffer({ resolveWithObject: true });
+  const [x, y] = [(2200 * Math.sin(tilt)) / info.width, (1700 * Math.sin(tilt)) / info.height];
+  const corners = [
+    { x, y: 0 },
+    { x: 1, y },
+    { x: 1 - x, y: 1 },
+    { x: 0, y: 1 - y },
+  ];
+
+  const document = await rendered(data, { kind: 'scan', corners });
+  expect(await reader.recall(document, words)).toBeGreaterThanOrEqual(0.98);
+  expect(
+    inkIn(await dotsOf(document), { top: 0.93, bottom: 0.98, left: 0.02, right: 0.98 }).share,
+  ).toBeLessThan(0.001);
+});
+
+test('a pale shape with nothing on it keeps its outline', async () => {
+  const bar = { x: 100, y: 400, width: 72, height: 144, color: grayscale(0.8) };
+  const ink = inkIn(await renderedDots(await onePage(({ page }) => page.drawRectangle(bar))));
+  expect(ink.width).toBeGreaterThan(195);
+  expect(ink.count).toBeGreaterThan(2 * (ink.width + ink.height));
+  expect(ink.count).toBeLessThan(0.1 * ink.width * ink.height);
+});
+
+test('a photograph keeps its tones', async () => {
+  const [width, height] = [340, 440];
+  const data = Uint8Array.from({ length: width * height }, (_, at) => {
+    const [x, y] = [at % width, Math.floor(at / width)];
+    return 45 + (165 * x) / width + 40 * Math.sin(x / 5 + Math.sin(y / 9)) * Math.cos(y / 6);
+  });
+  const dots = await renderedDots(
+    await sharp(data, { raw: { width, height, channels: 1 } })
+      .png()
+      .toBuffer(),
+  );
+  const [dark, middle, light] = [0.05, 0.4, 0.75].map(
+    (left) => inkIn(dots, { left, right: left + 0.2, top: 0.1, bottom: 0.9 }).share,
+  );
+  expect(dark - middle).toBeGreaterThan(0.15);
+  expect(middle - light).toBeGreaterThan(0.15);
+  expect(light).toBeGreaterThan(0.05);
+});
