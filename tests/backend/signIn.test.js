@@ -107,10 +107,14 @@ describe('a first sign-in', () => {
     expect(await t.read('users', 'newcomer')).toMatchObject({ plan: 'free', passwordHash: null });
   });
 
-  test('with Apple records who Apple says it is', async () => {
-    const account = { uid: 'appleUser', email: 'relay@privaterelay.test' };
-    await signInDirectly(account, 'apple.com', [{ providerId: 'apple.com', uid: '0012.abc' }]);
-    expect((await t.read('users', 'appleUser')).appleSub).toBe('0012.abc');
+  test('with Apple records who Apple says it is, on a new account or an old one', async () => {
+    for (const account of [
+      { uid: 'appleUser', email: 'relay@privaterelay.test' },
+      await t.account(),
+    ]) {
+      await signInDirectly(account, 'apple.com', [{ providerId: 'apple.com', uid: '0012.abc' }]);
+      expect((await t.read('users', account.uid)).appleSub).toBe('0012.abc');
+    }
   });
 
   test('by any other method is refused, by the hook and by the functions', async () => {

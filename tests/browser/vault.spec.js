@@ -103,6 +103,7 @@ test('the vault guards each device and each new key, and no secret is left in cl
     await phone.press('Sign out');
     await expect(phone.text("You're signed out on every device.")).toBeVisible();
     await expect(desk.text('You were signed out from another device')).toBeVisible();
+    expect(await page.getByRole('alert').allTextContents()).toEqual([]);
     expect(await readAccount(deskToken)).toBe(403);
   });
   await deskPage.close();

@@ -5,7 +5,12 @@ import { gateRef } from './refs.js';
 
 export function createAccount(ctx, { uid, email, appleSub = null }) {
   return ctx.db.transaction(async (tx) => {
-    if (await read(userRef(ctx, uid), tx)) return;
+    const existing = await read(userRef(ctx, uid), tx);
+    if (existing) {
+      // Firebase joins an Apple sign-in to the account that has the same email.
+      if (appleSub && !existing.appleSub) tx.update(userRef(ctx, uid), { appleSub });
+      return;
+    }
     tx.create(userRef(ctx, uid), {
       email,
       passwordHash: null,

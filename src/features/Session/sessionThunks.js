@@ -29,7 +29,7 @@ export const signOut = () => async (dispatch) => {
 };
 
 /** For a request that ends this sign-in on the server, which the gate may report before it answers. */
-export const endSessionBy = (request, ending) => async (dispatch) => {
+export const endSessionBy = (request, ending) => async (dispatch, getState) => {
   dispatch(endingExpected(ending));
   try {
     await request();
@@ -37,5 +37,5 @@ export const endSessionBy = (request, ending) => async (dispatch) => {
     dispatch(endingExpected(null));
     throw error;
   }
-  await dispatch(endSession(ending));
+  if (selectEnding(getState())) await dispatch(endSession());
 };

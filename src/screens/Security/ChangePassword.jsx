@@ -13,7 +13,7 @@ import { useSecretForm } from '../Auth/useSecretForm';
 const FIELDS = { password: currentPasswordSchema, repeat: z.string() };
 
 /** `texts` is the group of translations for the password in question. */
-function ChangeForm({ texts, mutation, onDone }) {
+function ChangeForm({ texts, autoComplete, mutation, onDone }) {
   const { t } = useTranslation('security');
   const { email } = useSelector(selectUser);
   const form = useSecretForm({ schema: newPasswordForm(FIELDS, email), mutation, onDone });
@@ -28,7 +28,12 @@ function ChangeForm({ texts, mutation, onDone }) {
       }
     >
       <Card>
-        <PasswordField form={form} label={t(`${texts}.current`)} next="newPassword" />
+        <PasswordField
+          form={form}
+          label={t(`${texts}.current`)}
+          autoComplete={autoComplete}
+          next="newPassword"
+        />
       </Card>
       <Card className="gap-3">
         <NewPasswordFields
@@ -44,7 +49,13 @@ function ChangeForm({ texts, mutation, onDone }) {
 }
 
 export function ChangePassword() {
-  return <ChangeForm texts="password" mutation={useChangePasswordMutation()} />;
+  return (
+    <ChangeForm
+      texts="password"
+      autoComplete="current-password"
+      mutation={useChangePasswordMutation()}
+    />
+  );
 }
 
 export function ChangeVaultPassword({ navigation }) {
@@ -53,5 +64,12 @@ export function ChangeVaultPassword({ navigation }) {
     toast.success(t('vault.changed'));
     navigation.goBack();
   };
-  return <ChangeForm texts="vault" mutation={useChangeVaultPasswordMutation()} onDone={onDone} />;
+  return (
+    <ChangeForm
+      texts="vault"
+      autoComplete="off"
+      mutation={useChangeVaultPasswordMutation()}
+      onDone={onDone}
+    />
+  );
 }

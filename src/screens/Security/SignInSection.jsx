@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Card, Chip, Section, SettingRow, Spinner, toast, useConfirm } from '../../components';
+import { Card, Chip, Notice, Section, SettingRow, Spinner, useConfirm } from '../../components';
 import { selectHasDraft } from '../../features/Draft';
 import { selectUser } from '../../features/Session/sessionSlice';
 import { useSignOutEverywhereMutation } from '../../services/Auth/authApi';
@@ -11,7 +11,7 @@ function SignOutEverywhere() {
   const { t } = useTranslation('security');
   const confirm = useConfirm();
   const hasDraft = useSelector(selectHasDraft);
-  const [signOutEverywhere, { isLoading }] = useSignOutEverywhereMutation();
+  const [signOutEverywhere, { error, isLoading }] = useSignOutEverywhereMutation();
 
   async function ask() {
     const isSure = await confirm({
@@ -21,20 +21,22 @@ function SignOutEverywhere() {
       confirmLabel: t('everywhere.confirm'),
       destructive: true,
     });
-    const { error } = isSure ? await signOutEverywhere() : {};
-    if (error) toast.error(error.message);
+    if (isSure) signOutEverywhere();
   }
 
   return (
-    <SettingRow
-      icon="log-out-outline"
-      tone="danger"
-      title={t('everywhere.title')}
-      subtitle={t('everywhere.hint')}
-      trailing={isLoading ? <Spinner /> : undefined}
-      disabled={isLoading}
-      onPress={ask}
-    />
+    <>
+      <SettingRow
+        icon="log-out-outline"
+        tone="danger"
+        title={t('everywhere.title')}
+        subtitle={t('everywhere.hint')}
+        trailing={isLoading ? <Spinner /> : undefined}
+        disabled={isLoading}
+        onPress={ask}
+      />
+      {error && <Notice tone="danger" message={error.message} className="mb-4" />}
+    </>
   );
 }
 
