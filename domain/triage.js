@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 export const CATEGORIES = [
   'referral',
-  'medical_record',
-  'prescription',
   'invoice',
+  'prescription',
+  'medical_record',
   'contract',
   'legal',
   'other',

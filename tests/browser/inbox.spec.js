@@ -12,7 +12,7 @@ import {
   SUMMARY_WAIT,
 } from './support/inbox.js';
 import { button } from './support/send.js';
-import { DESKTOP, expect, expectAccessible, test } from './support/test.js';
+import { DESKTOP, expect, expectAccessible, PHONE, test } from './support/test.js';
 
 const pill = (page, name) => page.getByRole('checkbox', { name });
 
@@ -209,7 +209,12 @@ test('beside the list, standard and superfine pages show in true proportions', a
   }
   await expectAccessible(page);
 
-  await page.goto(`/inbox/${new URL(page.url()).searchParams.get('faxId')}`);
+  await page.setViewportSize(PHONE);
+  await expect(page).toHaveURL(/\/inbox\/\w+$/);
+  await expect(faxCard(page)).toContainText('555-0191');
+
+  await page.setViewportSize(DESKTOP);
+  await expect(page).toHaveURL(/\/inbox\?faxId=\w+$/);
   await expect(faxCard(page)).toContainText('555-0191');
   await expect(inboxRows(page)).toHaveCount(2);
 });

@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -46,6 +47,19 @@ function SideBySide({ faxId, onClose, children }) {
   );
 }
 
+/** The fax that is open beside the list. Without room for that, it moves to a screen of its own. */
+function useOpenFaxId(navigation, route) {
+  const faxId = route.params?.faxId;
+  const hasRoom = useIsSplit();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!faxId || hasRoom || !isFocused) return;
+    navigation.setParams({ faxId: undefined });
+    navigation.navigate('InboundFax', { faxId });
+  }, [navigation, faxId, hasRoom, isFocused]);
+  return faxId;
+}
+
 export function Inbox({ navigation, route }) {
   const { t } = useTranslation('inbox');
   const { data: account } = useAccountQuery();
@@ -53,8 +67,8 @@ export function Inbox({ navigation, route }) {
   const list = useInboxList(filters.applied);
   const isSearching = filters.search !== null;
   const hasFaxes = filters.isNarrowed || list.items?.length !== 0;
-  const isSplit = useIsSplit() && (hasFaxes || Boolean(route.params?.faxId));
-  const openId = isSplit ? route.params?.faxId : undefined;
+  const openId = useOpenFaxId(navigation, route);
+  const isSplit = useIsSplit() && (hasFaxes || Boolean(openId));
 
   const open = useCallback(
     (faxId) =>

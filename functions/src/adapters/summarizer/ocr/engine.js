@@ -2,7 +2,7 @@ import path from 'node:path';
 import english from '@tesseract.js-data/eng';
 import Tesseract from 'tesseract.js';
 
-const PAGE_TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 
 const wordsOf = (blocks) =>
   blocks
@@ -18,19 +18,24 @@ const wordsOf = (blocks) =>
       bottom: bbox.y1,
     }));
 
-function timeout(ms) {
-  const signal = AbortSignal.timeout(ms);
-  return new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+/** A worker that dies, or can't load its model, never answers at all. */
+function inTime(answer) {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason));
+    answer.then(resolve, reject);
+  });
 }
 
 /** Starts Tesseract in a worker thread, with its model from disk: it never uses the network. */
 export async function startEngine() {
-  const worker = await Tesseract.createWorker(english.code, Tesseract.OEM.LSTM_ONLY, {
+  const starting = Tesseract.createWorker(english.code, Tesseract.OEM.LSTM_ONLY, {
     langPath: path.join(english.langPath, '../4.0.0_best_int'),
     cacheMethod: 'none',
     // The call rejects with the same error. Without a handler it would also end the process.
     errorHandler: () => {},
   });
+  const worker = await inTime(starting);
   await worker.setParameters({
     tessedit_do_invert: '0',
     user_defined_dpi: '200',
@@ -39,7 +44,7 @@ export async function startEngine() {
 
   async function recognize(png, options) {
     const reading = worker.recognize(png, options, { text: false, blocks: true });
-    const { data } = await Promise.race([reading, timeout(PAGE_TIMEOUT_MS)]);
+    const { data } = await inTime(reading);
     return wordsOf(data.blocks ?? []);
   }
 

@@ -11,7 +11,7 @@ const CUES = {
       please (see|evaluate|assess), (thank you for|appreciate your?) (seeing|evaluat\w+|accepting), evaluate and treat,
       referral (date|form|request|number|type|for|to|of), (this|urgent|new|patient) referral, visits (authorized|requested|approved),
       (for|your) (further )?(evaluation|assessment|opinion) and (\w+ )?(management|treatment|advice), being referred`,
-    ...hinting`referral, referring (provider|physician|doctor|office|dentist), referred (by|to), specialty|specialist,
+    ...hinting`referral|refer, referring (provider|physician|doctor|office|dentist), referred (by|to), specialty|specialist,
       urgency|priority, dear (dr|doctor|colleague), for (consideration|evaluation|assessment|management) of, services? requested, please (schedule|contact the patient)`,
   ],
   medical_record: [

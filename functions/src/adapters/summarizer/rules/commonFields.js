@@ -88,7 +88,7 @@ export const COMMON = {
   insured: field(
     'Insured',
     name,
-    listOf`(named )?insured('s name| name)?, policy ?holder, (member|subscriber|claimant|applicant)( name)?`,
+    listOf`(named )?insured('s name| name)?, policy ?holder, (member|subscriber)( name)?`,
   ),
   policy: field('Policy number', identifier, listOf`policy${NUMBER}`),
   claim: field('Claim number', identifier, listOf`claim${NUMBER}`),

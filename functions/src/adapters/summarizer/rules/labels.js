@@ -83,7 +83,7 @@ function isSetApart(phrase, match) {
 
 /** True when what stands to the right of a label is another column, and not its value. */
 function isInHeaderRow(page, label, right, below) {
-  if (!right || !below || isLabel(page, below)) return false;
+  if (!right || !below || isLabel(page, below) || isFormWording(below.text)) return false;
   if (isFormWording(right.text) || right.left - label.right > 0.28 * page.width) return true;
   if (label.text.endsWith(':')) return false;
   const looksAlike = isShouted(label.text) && isShouted(right.text) && !isShouted(below.text);

@@ -5,7 +5,7 @@ import { DATE, MONEY, PERSON, TIME } from './values.js';
 
 const { date, identifier, moment, money, name, person, words } = KINDS;
 const { raw } = String;
-const PARTY_WORD = raw`(?:\p{Lu}\.|(?:Inc|Ltd|Corp|Co|Dr|St|INC)\.|\p{Lu}[\p{L}\d'&-]*)+`;
+const PARTY_WORD = raw`(?:(?:\p{Lu}\.)+|(?:Inc|Ltd|Corp|Co|Dr|St|INC)\.|\p{Lu}[\p{L}\d'&-]*)`;
 const PARTY = raw`${PARTY_WORD}(?: (?:(?:of|the|&|de) )*${PARTY_WORD}){0,7}(?:, (?:Inc\.?|INC\.?|LLC|LLP|PLLC|Ltd\.?|L\.?P\.?|P\.?C\.?|N\.A\.))?`;
 const BETWEEN = '(?:[Bb]etween|BETWEEN|among|(?:into|made) by(?! and)):? (?:the )?';
 const MOMENT = `${DATE}(?:,? (?:at )?${TIME})?`;

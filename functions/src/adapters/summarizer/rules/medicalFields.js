@@ -16,7 +16,7 @@ export const MEDICAL = {
     'Patient',
     person,
     listOf`(patient|pt\.?)('?s)? (full |legal )?name, name of patient, patient|pt,
-      (member|client|resident)( name)?, (full )?name`,
+      (member|client|resident)( name)?, (full )?name, patient (information|details)$`,
     casedProse`\b(?:RE|Re|Regarding|Subject): (?:[\w ]*[Rr]eferral(?: for| of|:| -)? |[Pp]atient:? )?(${PERSON}),? \(?(?:DOB|D\.O\.B|[Dd]ate of [Bb]irth|born)`,
     casedProse`\b(?:referring|refer|seeing|see|evaluate|saw|[Pp]atient,?) (?:(?:my|our|your) patient,? )?(?!Dr)(${PERSON})`,
     lines`^(${PERSON}?),? \(?(?:MRN|DOB)\b`,
@@ -59,9 +59,9 @@ export const MEDICAL = {
     listOf`(date )?discharged( on)?, discharge date, date of discharge`,
   ),
   exam: field(
-    'Exam',
+    'Exam or procedure',
     words,
-    listOf`(exam|study|procedure|operation)( type| performed| name)?(?= ?:), tests? (ordered|requested), specimen(?= ?:)`,
+    listOf`(exam|study|procedure|operation)( type| performed| name)?(?= ?:), tests? (ordered|requested)`,
   ),
   accession: field('Accession number', identifier, listOf`accession${NUMBER}?, specimen${NUMBER}`),
   complaint: field(

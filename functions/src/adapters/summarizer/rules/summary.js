@@ -33,7 +33,7 @@ function openingSentence(page) {
       return start < 0 ? [] : sentencesOf(lines.slice(start).join(' '))[0];
     })
     .filter((text) => !text.split(' ').some((word) => doubtful.includes(word)))
-    .find((text) => isProse(text) && !BOILERPLATE.test(text) && !/ \w$|,$/.test(text));
+    .find((text) => isProse(text) && !BOILERPLATE.test(text) && !/ (\w|the|of|and)$|,$/.test(text));
 }
 
 /** All there is to say of a page with no sentences and no known fields, such as a table. */
@@ -62,7 +62,7 @@ const SENTENCES = {
       given` for ${facts.patient}`,
       given`, ${facts.discharged ?? facts.serviceDate ?? facts.date}`,
     ),
-    sentence(given`Exam: ${facts.exam}`),
+    sentence(facts.exam),
     sentence(
       given`Diagnosis: ${facts.diagnosis}` ||
         given`Impression: ${facts.impression}` ||

@@ -31,7 +31,7 @@ export const STREET = raw`\d{1,6} (?:[\w.'-]+ ){1,4}(?:street|st|avenue|ave|road
 const FORM_WORD = anyOf`name, date, dob, d\.o\.b, birth, sex, gender, age, mrn, id, npi, dea, phone, tel,
   telephone, fax, e-?mail, address, number, information, info, details?, signature, patient, account,
   acct, diagnosis, total, amount, description, quantity, qty, page, pages, ssn, zip, subject,
-  demographics, history, instructions, notes?, report, summary, form, copy, portal, status, type,
+  demographics, history, instructions, notes?, report, summary, form, application, copy, portal, status, type,
   relationship, signed, refills?, directions, male, female, invoice, terms, (ship|bill|sold|remit) to`;
 
 const FORM_WORDS = new RegExp(FORM_WORD, 'gi');
@@ -93,7 +93,7 @@ export function name(text) {
   const lastWord = found.split(' ').at(-1);
   const isName = /^\p{L}.*\p{L}{2}/u.test(found) && wordCount(found) <= 10 && isCapitalized(found);
   const isLabel =
-    found.includes(':') || isFormWording(lastWord) || /^(for|of|to|by)$/i.test(lastWord);
+    found.includes(':') || isFormWording(lastWord) || /^(for|of|to|by|no)$/i.test(lastWord);
   return isName && !isLabel ? nameCase(found) : undefined;
 }
 
