@@ -43,7 +43,7 @@ export function ValueRow({ label, value, tone = 'text', trailing }) {
       <Text variant="small" tone="muted" className="max-w-[60%]">
         {label}
       </Text>
-      <Text variant="label" tone={tone} className="flex-1 text-right">
+      <Text variant="label" tone={tone} className="min-w-0 flex-1 text-right">
         {value}
       </Text>
       {trailing}

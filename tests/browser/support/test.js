@@ -22,7 +22,7 @@ export async function signInAs(page, { email, password }) {
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'Inbox', exact: true })).toBeVisible();
+  await page.getByRole('heading', { name: 'Inbox', exact: true }).waitFor();
 }
 
 export const test = base.extend({
