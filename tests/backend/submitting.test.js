@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DAY } from '../../functions/src/core/time.js';
 import { readFile } from '../../functions/src/encryption/files.js';
+import { LEASE_SECONDS } from '../../functions/src/jobs/lease.js';
 import { HEADER_ROWS } from '../../functions/src/rendering/layout.js';
 import { corruptPdf, ownerPasswordPdf, passwordPdf, textPdf } from '../support/documents.js';
 import { balanceOf, assertSettledBooks } from './books.js';
@@ -201,4 +202,19 @@ test('a PDF with only an owner password goes out whole', async () => {
 
   expect(t.standIns.carrier.calls()).toMatchObject([{ code: 'delivered', pagesSent: 2 }]);
   await assertSettledBooks(t, account);
+});
+
+test('a worker that dies once the preview is ready costs the fax nothing', async () => {
+  const { transaction } = t.ctx.db;
+  t.ctx.db.transaction = async (...args) => {
+    if ((await t.list('renderings', { status: 'ready' })).length > 0) throw new Error('died');
+    return transaction(...args);
+  };
+  const draft = await prepareDraft(t, account);
+  t.ctx.db.transaction = transaction;
+  const faxId = await draft.send();
+
+  await t.advance(LEASE_SECONDS + 1);
+
+  await expect(readFile(t.ctx, faxId)).resolves.toBeInstanceOf(Buffer);
 });

@@ -11,6 +11,9 @@ import { ownFax } from './access.js';
 // The most values that one Firestore `in` filter takes.
 const FAXES_PER_JOB = 30;
 
+export const queueErasure = (ctx, tx, faxIds) =>
+  enqueue(ctx, tx, { type: 'eraseFaxes', data: { faxIds } });
+
 /** Removes the rows at once. The jobs that it queues remove the rest, however long that takes. */
 export function removeFaxes(ctx, tx, faxes, action, caller) {
   for (const fax of faxes) {
@@ -19,7 +22,7 @@ export function removeFaxes(ctx, tx, faxes, action, caller) {
   }
   for (let start = 0; start < faxes.length; start += FAXES_PER_JOB) {
     const faxIds = faxes.slice(start, start + FAXES_PER_JOB).map((fax) => fax.id);
-    enqueue(ctx, tx, { type: 'eraseFaxes', data: { faxIds } });
+    queueErasure(ctx, tx, faxIds);
   }
 }
 

@@ -1,6 +1,7 @@
 import { Refusal } from '@faxwren/domain/refusal.js';
 import { read } from '../core/db.js';
-import { eraseFile, readFile } from '../encryption/files.js';
+import { readFile } from '../encryption/files.js';
+import { queueErasure } from '../faxes/erase.js';
 import { renderAndStore, renderingRef } from './renderings.js';
 
 const PROGRESS_INTERVAL_MS = 500;
@@ -24,15 +25,16 @@ function progressWriter(ref) {
   };
 }
 
-/** Records the outcome, unless the draft was sent meanwhile and this rendering discarded. */
-async function conclude(ctx, job, fields) {
+/**
+ * Records the outcome, unless the draft was sent meanwhile and this rendering discarded. The job
+ * ends with it: a ready rendering may become a fax, whose file a later run would take for litter.
+ */
+function conclude(ctx, job, fields) {
   const ref = renderingRef(ctx, job.data.renderingId);
-  const isWanted = await job.step(async (tx) => {
-    const rendering = await read(ref, tx);
-    if (rendering) tx.update(ref, fields);
-    return Boolean(rendering);
+  return job.finish(async (tx) => {
+    if (await read(ref, tx)) tx.update(ref, fields);
+    else queueErasure(ctx, tx, [ref.id]);
   });
-  if (!isWanted) await eraseFile(ctx, ref.id);
 }
 
 const fail = (ctx, job, { code, message }) =>
