@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../functions/src/core/time.js';
+import { DAY, HOUR, MINUTE, secondsBetween } from '../../functions/src/core/time.js';
 import { runInEveryArea } from '../../functions/src/handlers/schedules.js';
 import { attemptsOf } from '../../functions/src/sending/attempts.js';
 import { balanceOf, assertSettledBooks } from './books.js';
@@ -89,6 +89,35 @@ test('six faxes to one number go one at a time, each as the last one ends', asyn
 
   expect(await t.list('faxes', { status: 'delivered' })).toHaveLength(6);
   expect(await t.list('attempts')).toHaveLength(6);
+});
+
+test('a redial that is due goes ahead of a backlog to its number', async () => {
+  script({ code: 'busy' });
+  const redialled = await t.send(account);
+  await t.runJobs();
+  for (let made = 0; made < 4; made++) await t.send(account);
+  await t.runJobs();
+
+  for (let call = 0; call < 4; call++) {
+    t.standIns.clock.advance(MINUTE);
+    await notice(carrier.calls()[call].attemptId);
+  }
+
+  expect(await faxOf(redialled)).toMatchObject({ status: 'delivered', dials: 2 });
+});
+
+test('a fax behind a long call leaves the sweep alone, and still dials as it ends', async () => {
+  carrier.setCallSeconds(15 * MINUTE);
+  await t.send(account);
+  await t.runJobs();
+  const faxId = await t.send(account);
+  await t.advance(14 * MINUTE);
+  const [{ runAt }] = await t.list('jobs', { faxId });
+  expect(secondsBetween(t.ctx.clock.now(), runAt)).toBeGreaterThan(5 * MINUTE);
+
+  await t.advance(MINUTE);
+
+  expect(carrier.calls()).toHaveLength(2);
 });
 
 test('pages come back as pages and cents as cents', async () => {

@@ -1,14 +1,13 @@
 import { judgeCall, REDIAL_SECONDS } from '@faxwren/domain/faxState.js';
 import { faxRef } from '../core/refs.js';
-import { after, DAY, MINUTE, secondsBetween } from '../core/time.js';
+import { after, DAY } from '../core/time.js';
 import { enqueue } from '../jobs/queue.js';
 import { attemptRef } from './attempts.js';
 import { freeLine, wakeNextInLine } from './lines.js';
 import { endTransmission } from './transmissions.js';
+import { backoffOf, secondsQueued } from './waiting.js';
 
 const OUTAGE_PATIENCE = DAY;
-const SHORTEST_BACKOFF = 30;
-const LONGEST_BACKOFF = 15 * MINUTE;
 
 export const endFax = (ctx, job, fax, resultCode, alsoWrite) =>
   job.finish(async (tx) => {
@@ -30,10 +29,9 @@ const dialAgainIn = (ctx, job, fax, seconds, alsoWrite) =>
 /** While the carrier or the store is down, a fax waits longer each time, and fails after a day. */
 export function waitOutOutage(ctx, job, fax, resultCode, alsoWrite) {
   ctx.log.warn('sending.outage', { faxId: fax.id, code: resultCode });
-  const waited = secondsBetween(fax.transmissions.at(-1).queuedAt, ctx.clock.now());
-  if (waited >= OUTAGE_PATIENCE) return endFax(ctx, job, fax, resultCode, alsoWrite);
-  const backoff = Math.min(Math.max(waited / 2, SHORTEST_BACKOFF), LONGEST_BACKOFF);
-  return dialAgainIn(ctx, job, fax, backoff, alsoWrite);
+  return secondsQueued(ctx, fax) >= OUTAGE_PATIENCE
+    ? endFax(ctx, job, fax, resultCode, alsoWrite)
+    : dialAgainIn(ctx, job, fax, backoffOf(ctx, fax), alsoWrite);
 }
 
 /** Applies the result of the fax's call in one transaction, and frees its line. */

@@ -7,9 +7,8 @@ import { stampHeader } from '../rendering/index.js';
 import { attemptRef } from './attempts.js';
 import { applyCallResult, endFax, waitOutOutage } from './callResults.js';
 import { markAccepted, POLL_SECONDS } from './followCall.js';
-import { isLineTaken, takeLine } from './lines.js';
+import { isLineTaken, takeLine, waitInLine } from './lines.js';
 
-const LINE_WAIT_SECONDS = 20;
 const LATEST_START = 2 * MINUTE;
 
 /** The stored pages under this moment's header line, which 47 CFR 68.318(d) asks for. */
@@ -50,7 +49,7 @@ async function recordAttempt(ctx, tx, fax) {
 export async function placeCall(ctx, job, fax) {
   const now = ctx.clock.now();
   if (fax.nextDialAt > now) return job.postpone(secondsBetween(now, fax.nextDialAt));
-  if (await isLineTaken(ctx, fax)) return job.postpone(LINE_WAIT_SECONDS);
+  if (await isLineTaken(ctx, fax)) return waitInLine(ctx, job, fax);
 
   let document;
   try {
@@ -62,7 +61,7 @@ export async function placeCall(ctx, job, fax) {
   }
 
   const attemptId = await job.step((tx) => recordAttempt(ctx, tx, fax));
-  if (!attemptId) return job.postpone(LINE_WAIT_SECONDS);
+  if (!attemptId) return waitInLine(ctx, job, fax);
   // A worker that stalled this long may have been given up for dead, and its attempt with it.
   if (secondsBetween(now, ctx.clock.now()) > LATEST_START) return job.postpone(POLL_SECONDS);
   const calling = { ...fax, attemptId };
