@@ -4,7 +4,8 @@ import { refusal } from './refusal.js';
 const SERVED_COUNTRIES = new Set(['US', 'CA', 'PR', 'VI', 'GU', 'AS', 'MP']);
 const PREMIUM = /^(900|700|500|52[1-9]|53[23]|544|566|577|588|600|622|633)|^\d{3}976/;
 const TOLL_FREE = /^8(00|33|44|55|66|77|88)/;
-const LABEL = /^(fax|facsimile|tel|phone|f|t)\b\s*(number|no|#)?[\s.:#]*|\(?\bfax\)?$/gi;
+const LABEL =
+  /^\(?(e?fax|facsimile|fx|tel|phone|f|t)(?![a-z])\)?\s*(number|no|#)?[\s.:#]*|\(?\b(fax|f)\)?$/gi;
 const EXTENSION = /\d[\s,(]*(x|ext|extn|extension|poste|#|;(ext=)?|,)[\s.:#]*\d{1,6}\)?$/i;
 
 /** Undoes what copying adds: direction marks, full-width digits, quotes and a "Fax:" label. */

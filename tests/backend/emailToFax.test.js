@@ -65,7 +65,9 @@ test.each(Object.keys(MAIL_SHAPES))(
 test('the same mail twice sends once, and a new mail with the same PDF sends again', async () => {
   const raw = await mailbox.sign(mail());
   await deliver(raw, { signed: false });
-  await deliver(`X-Relayed: again\r\n${raw}`, { signed: false });
+  for (const header of ['X-Relayed: again', 'Message-ID: <again@relay.test>', 'Date: today']) {
+    await deliver(`${header}\r\n${raw}`, { signed: false });
+  }
   expect(await t.list('faxes')).toHaveLength(1);
 
   await deliver(mail());
@@ -87,10 +89,19 @@ describe('a registered sender is told what is wrong', async () => {
       { files: { 'a.pdf': pdf, 'lost.pdf': Buffer.from('Not found') } },
       "lost.pdf: This PDF can't be read.",
     ],
+    [
+      { files: { 'a.pdf': pdf, 'word.pdf': Buffer.from('PK\x03\x04') } },
+      "word.pdf: This PDF can't be read.",
+    ],
     [{ files: { 'a.pdf': await textPdf({ pages: 9 }) } }, 'Not enough credits'],
   ])('case %#', async (fields, words) => {
     await deliver(mail(fields));
     await expectNoFax([words]);
+  });
+
+  test('with no Subject header, which is no fault of their DKIM', async () => {
+    await deliver(mail().replace(/^Subject:.*\r\n/m, ''));
+    await expectNoFax(['no fax number']);
   });
 });
 

@@ -29,11 +29,13 @@ const AUTOMATIC_HEADERS = [
   /^from:[^@]*\b(mailer-daemon|postmaster)@/i,
 ];
 
-const hasPdfHeader = ({ content }) => content.subarray(0, PDF_HEADER_WITHIN).includes('%PDF-');
+// A zip, such as a Word file, can hold a PDF's header and be none.
+const hasPdfHeader = ({ content }) =>
+  content.subarray(0, 2).toString() !== 'PK' &&
+  content.subarray(0, PDF_HEADER_WITHIN).includes('%PDF-');
 
-// A zip, a forwarded mail or a Mac's file metadata can hold a PDF's header or name and be none.
-const isWrapper = ({ content, contentType }) =>
-  content.subarray(0, 2).toString() === 'PK' || /^message\/|applefile|ms-tnef/.test(contentType);
+// A forwarded mail or a Mac's file metadata can have a PDF's header or name too.
+const isWrapper = ({ contentType }) => /^message\/|applefile|ms-tnef/.test(contentType);
 
 const claimsToBePdf = ({ contentType, filename = '' }) =>
   contentType === 'application/pdf' || /\.pdf$/i.test(filename);
@@ -58,7 +60,6 @@ export async function readMessage(raw) {
     from: authors.length === 1 ? authors[0] : null,
     to: addressesIn(mail.to),
     subject: mail.subject ?? '',
-    messageId: mail.messageId,
     headerLines: mail.headerLines,
     isOversized,
     isReplyFromMachine: AUTOMATIC_HEADERS.some(hasHeader),

@@ -9,20 +9,24 @@ export class DnsUnavailable extends Error {
   name = 'DnsUnavailable';
 }
 
-const signedNames = (signature) => signature.signingHeaders.keys.toLowerCase().split(/\s*:\s*/);
+/** A header's value as it was signed, whatever has been put on top of the mail since. */
+const signedValue = (signature, name) =>
+  signature.signingHeaders.headers
+    .find((line) => line.split(':', 1)[0].trim().toLowerCase() === name)
+    ?.replace(/^[^:]*:/, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 /** What one valid signature vouches for: when the mail was written, and its id if that is signed. */
 function vouchedBy(signature, mail) {
-  const names = signedNames(signature);
   // With two of a header, a signature covers one and a mail reader may show the other.
   const covers = (name) =>
-    names.includes(name) && mail.headerLines.filter(({ key }) => key === name).length === 1;
+    mail.headerLines.filter(({ key }) => key === name).length ===
+    (signedValue(signature, name) === undefined ? 0 : 1);
   if (!MUST_BE_SIGNED.every(covers) || signature.status.underSized) return null;
-  const lineOf = (name) =>
-    covers(name) ? mail.headerLines.find(({ key }) => key === name).line : null;
   return {
-    writtenAt: new Date(lineOf('date')?.slice('Date:'.length) ?? signature.signTime ?? 0),
-    messageId: covers('message-id') ? mail.messageId : null,
+    writtenAt: new Date(signedValue(signature, 'date') ?? signature.signTime ?? 0),
+    messageId: signedValue(signature, 'message-id') ?? null,
   };
 }
 
