@@ -160,7 +160,8 @@ describe('deleting an account', () => {
     await expect(t.ctx.auth.getUser(account.uid)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
-    await t.runJobs();
+    for (let day = 0; day < 10; day++) await t.advance(DAY);
+    expect(await t.list('recipients', { userId: account.uid })).toEqual([]);
     t.standIns.mediaStore.setReachable(true);
     await t.advance(2 * HOUR);
 

@@ -4,7 +4,7 @@ import { requireFreshSignIn } from '../accounts/authorize.js';
 import { audit } from '../audit/record.js';
 import { batchesOf, deleteAll, list } from '../core/db.js';
 import { ownedBy, userRef } from '../core/refs.js';
-import { MINUTE } from '../core/time.js';
+import { HOUR, MINUTE } from '../core/time.js';
 import { eraseFilesOf } from '../encryption/files.js';
 import { removeFaxes } from '../faxes/erase.js';
 import { enqueue } from '../jobs/queue.js';
@@ -54,6 +54,13 @@ async function removeEveryFax(ctx, uid) {
   return removedAll;
 }
 
+/** False if a fax that had already arrived was filed meanwhile. Without a profile, none can be. */
+async function removeProfile(ctx, tx, uid) {
+  if ((await list(ownedBy(ctx, 'faxes', uid).limit(1), tx)).length > 0) return false;
+  tx.delete(userRef(ctx, uid));
+  return true;
+}
+
 /** Every step can be repeated, so a crash or an outage only delays the end. */
 export async function eraseAccount(ctx, job) {
   const { uid } = job.data;
@@ -62,8 +69,13 @@ export async function eraseAccount(ctx, job) {
   if (!(await removeEveryFax(ctx, uid))) return job.postpone(MINUTE);
 
   await deleteAll(ownedBy(ctx, 'jobs', uid));
-  await eraseFilesOf(ctx, uid);
   const collections = ctx.areas.flatMap((area) => area.accountData ?? []);
   await Promise.all(collections.map((name) => deleteAll(ownedBy(ctx, name, uid))));
-  return job.finish((tx) => tx.delete(userRef(ctx, uid)));
+  try {
+    await eraseFilesOf(ctx, uid);
+  } catch (error) {
+    if (error.code !== 'store_unavailable') throw error;
+    return job.postpone(HOUR);
+  }
+  if (!(await job.step((tx) => removeProfile(ctx, tx, uid)))) await job.postpone(MINUTE);
 }
