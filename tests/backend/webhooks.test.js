@@ -104,6 +104,18 @@ test('a redirect is a failure, retries stop after a day, and a replay sends the 
   expect(await t.list('webhookDeliveries')).toMatchObject([{ status: 'delivered', tries: 3 }]);
 });
 
+test('a replay of an event that waits for its retry goes at once', async () => {
+  answer = 500;
+  await t.send(account);
+  await t.advance(10);
+  const [delivery] = await t.list('webhookDeliveries');
+
+  answer = 200;
+  await t.call(account, 'replayWebhook', { deliveryId: delivery.id });
+
+  expect(await t.list('webhookDeliveries')).toMatchObject([{ status: 'delivered' }]);
+});
+
 test('after a rotation both secrets sign for a day', async () => {
   const { secret: fresh } = await t.call(account, 'rotateWebhookSecret');
   await sendTest();

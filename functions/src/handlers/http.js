@@ -5,7 +5,8 @@ import { Refusal } from '@faxwren/domain/refusal.js';
 export const clientIp = (request) =>
   request.headers['x-forwarded-for']?.split(',').at(-1).trim() ??
   request.socket.remoteAddress ??
-  'local';
+  // Only a Unix socket has no address, and its other end is on this host.
+  '127.0.0.1';
 
 export const bearerToken = (request) =>
   request.get('Authorization')?.match(/^Bearer +(\S+) *$/i)?.[1] ?? '';

@@ -7,6 +7,7 @@ import { requireUse } from '../core/rateLimit.js';
 import { sign, unixSeconds } from '../core/signature.js';
 import { after, DAY, HOUR, MINUTE, secondsBetween } from '../core/time.js';
 import { enqueue } from '../jobs/queue.js';
+import { runJob } from '../jobs/runner.js';
 import { ownWebhook, signingSecrets, webhookRef } from './endpoint.js';
 
 const RETRIED_FOR = DAY;
@@ -101,23 +102,23 @@ export async function deliverWebhook(ctx, job) {
 
 async function queueByHand(ctx, caller, action, event) {
   await requireUse(ctx, BY_HAND_LIMIT, caller.uid);
-  await ctx.db.transaction(async (tx) => {
+  return ctx.db.transaction(async (tx) => {
     if (!(await ownWebhook(ctx, caller, tx)).active) {
       throw new Refusal('webhook_paused', 'Turn the webhook on first.', { status: 409 });
     }
-    enqueue(ctx, tx, deliveryJob(caller.uid, event));
     audit(ctx, caller, action, { faxId: event.data.faxId }, tx);
+    return enqueue(ctx, tx, deliveryJob(caller.uid, event));
   });
 }
 
-export function sendTestWebhook(ctx, caller) {
+export async function sendTestWebhook(ctx, caller) {
   const event = {
     id: `evt_${newId()}`,
     type: 'webhook.test',
     createdAt: ctx.clock.now(),
     data: {},
   };
-  return queueByHand(ctx, caller, 'webhook.tested', event);
+  await queueByHand(ctx, caller, 'webhook.tested', event);
 }
 
 export async function replayWebhook(ctx, caller, { deliveryId }) {
@@ -125,5 +126,7 @@ export async function replayWebhook(ctx, caller, { deliveryId }) {
   if (delivery?.userId !== caller.uid) {
     throw new Refusal('not_found', 'That event is no longer in the log.', { status: 404 });
   }
-  await queueByHand(ctx, caller, 'webhook.replayed', JSON.parse(delivery.body));
+  const jobId = await queueByHand(ctx, caller, 'webhook.replayed', JSON.parse(delivery.body));
+  // A job that replaces a waiting one is no new document, so no trigger starts it.
+  if (delivery.status === 'retrying') await runJob(ctx, jobId);
 }
