@@ -97,6 +97,9 @@ export function createStoreStandIn({ clock }) {
         .map(receipt);
     },
 
+    /** The product that the buyer's subscription renews as, if it renews. */
+    renewal: ({ buyer }) => ({ productId: subscriptions.get(buyer)?.renewsAs ?? null }),
+
     /** Sets how the next purchase ends: 'succeed', 'fail' or 'cancel'. */
     script({ buyer = ANY_BUYER, outcome }) {
       scripted.set(buyer, outcome);

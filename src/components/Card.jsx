@@ -1,6 +1,5 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
-import { Mark } from './Mark';
 import { Divider } from './Rules';
 import { Text } from './Text';
 
@@ -19,18 +18,6 @@ export function Card({ divided = false, inset = false, className = '', children,
             </Fragment>
           ))
         : children}
-    </View>
-  );
-}
-
-/** The mint card with a screen's main figure. Text inside takes the tone "onBrand". */
-export function Hero({ className = '', children }) {
-  return (
-    <View className={`overflow-hidden rounded-2xl bg-brand p-4 ${className}`}>
-      <View className="absolute right-0 top-0 opacity-10">
-        <Mark size={128} tone="onBrand" />
-      </View>
-      {children}
     </View>
   );
 }

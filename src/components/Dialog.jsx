@@ -33,7 +33,7 @@ export function Dialog({
         >
           <View className="items-center gap-2">
             {icon && <IconBadge icon={icon} tone={tone} size={64} />}
-            <Text variant="heading" level={2} className="mt-1 w-full text-center">
+            <Text variant="heading" level={2} className="mt-1 w-full text-center web:text-balance">
               {title}
             </Text>
             {message ? (

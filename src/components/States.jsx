@@ -2,7 +2,7 @@ import { Skeleton } from 'moti/skeleton';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { Button } from './Button';
+import { Button, TextButton } from './Button';
 import { Card } from './Card';
 import { IconBadge } from './Icon';
 import { Text } from './Text';
@@ -29,20 +29,21 @@ export function SkeletonList({ rows = 4 }) {
   );
 }
 
-/** `action` is a Button's props, and says what to do next. */
-export function EmptyState({ icon, tone = 'success', title, message, action }) {
+/** `action` is a Button's props, and says what to do next. `otherAction` is a TextButton's. */
+export function EmptyState({ icon, tone = 'success', title, message, action, otherAction }) {
   return (
     <View className="w-full max-w-[400px] items-center gap-2 self-center px-4 py-10">
       <IconBadge icon={icon} tone={tone} size={72} />
-      <Text variant="heading" level={2} className="mt-2 text-center">
+      <Text variant="heading" level={2} className="mt-2 text-center web:text-balance">
         {title}
       </Text>
       {message ? (
-        <Text variant="small" tone="muted" className="text-center">
+        <Text variant="small" tone="muted" className="text-center web:text-balance">
           {message}
         </Text>
       ) : null}
       {action && <Button className="mt-3 min-w-44 max-w-full" {...action} />}
+      {otherAction && <TextButton {...otherAction} />}
     </View>
   );
 }

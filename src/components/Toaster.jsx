@@ -1,12 +1,14 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useIsWide } from '../hooks/useIsWide';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 7000;
+const BELOW_HEADER = { phone: 72, wide: 100 };
 
 const ICONS = {
   success: { name: 'checkmark-circle', tone: 'brand' },
@@ -19,7 +21,7 @@ function renderToast({ type, text1, isVisible, hide, props: { action } }) {
   return (
     <View
       role="alert"
-      className="mx-14 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border border-chromeRaised bg-chrome px-4"
+      className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border border-chromeRaised bg-chrome px-4"
     >
       <Icon size={20} {...ICONS[type]} />
       <Text variant="small" weight="medium" tone="onChrome" className="shrink py-3">
@@ -42,7 +44,8 @@ function renderToast({ type, text1, isVisible, hide, props: { action } }) {
 const config = { success: renderToast, error: renderToast, info: renderToast };
 
 export function Toaster() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+  const belowHeader = BELOW_HEADER[useIsWide() ? 'wide' : 'phone'];
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + belowHeader} />;
 }
 
 const show =

@@ -6,6 +6,7 @@ import { t } from 'i18next';
 
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * KILOBYTE;
+const SHORT_ID_LENGTH = 6;
 
 const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
@@ -53,6 +54,8 @@ export function formatRetention(days) {
     ? t('units.years', { count: Math.round(days / 365) })
     : t('units.days', { count: days });
 }
+
+export const formatShortId = (id) => `…${id.slice(-SHORT_ID_LENGTH)}`;
 
 /** Joins the parts of a detail line, leaving out the empty ones. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

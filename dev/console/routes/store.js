@@ -28,6 +28,10 @@ export function storeRoutes({ standIns: { billing: store }, scheduler }) {
     response.json(store.restore(body));
   });
 
+  router.post('/store/renewal', jsonBody({ buyer }), ({ body }, response) => {
+    response.json(store.renewal(body));
+  });
+
   const script = jsonBody({
     buyer: buyer.optional(),
     outcome: z.enum(['succeed', 'fail', 'cancel']),

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Card, InnerFrame, Notice, QueryState, Switch, Text, toast } from '../../components';
+import { Card, InnerFrame, Notice, QueryState, Switch, Text } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { usePushPermission } from '../../features/Notifications/usePushPermission';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useAccountQuery, useUpdateProfileMutation } from '../../services/Account/accountApi';
 
 const EVENTS = ['received', 'delivered', 'failed'];
@@ -28,12 +29,8 @@ function PermissionNotice() {
 export function Notifications() {
   const { t } = useTranslation('account');
   const account = useAccountQuery();
-  const [updateProfile] = useUpdateProfileMutation();
-
-  async function change(event, isOn) {
-    const { error } = await updateProfile({ [`notifications.${event}`]: isOn });
-    if (error) toast.error(error.message);
-  }
+  const [updateProfile] = useToastedMutation(useUpdateProfileMutation());
+  const change = (event, isOn) => updateProfile({ [`notifications.${event}`]: isOn });
 
   return (
     <InnerFrame title={t('notifications.title')}>

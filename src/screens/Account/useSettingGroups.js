@@ -3,8 +3,9 @@ import { isPaidPlan } from '@faxwren/domain/pricing.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectAppearance } from '../../features/Appearance/appearanceSlice';
-import { selectIsVaultOn } from '../../features/Session/sessionSlice';
+import { selectIsVaultOn, selectUser } from '../../features/Session/sessionSlice';
 import { useApiKeysQuery } from '../../services/Developer/apiKeysApi';
+import { useEmailToFaxQuery } from '../../services/Email/emailApi';
 import { useConnectionCount } from '../../services/Integrations/useConnectionCount';
 import { formatDate, formatRetention, joinDetails } from '../../utils/format';
 
@@ -14,6 +15,7 @@ export function useSettingGroups(account) {
   const appearance = useSelector(selectAppearance);
   const isVaultOn = useSelector(selectIsVaultOn);
   const { connected, broken } = useConnectionCount();
+  const emailToFax = useEmailToFaxQuery(useSelector(selectUser)?.emailVerified);
   const activeKeys = useApiKeysQuery().data?.keys.filter(({ revokedAt }) => !revokedAt);
 
   const row = (screen, icon, subtitle) => ({
@@ -22,8 +24,7 @@ export function useSettingGroups(account) {
     title: t(`rows.${screen}.title`),
     subtitle: subtitle || t(`rows.${screen}.about`),
   });
-  const counted = (screen, icon, count) =>
-    row(screen, icon, count && t(`rows.${screen}.count`, { count }));
+  const keys = activeKeys?.length && t('rows.Developer.count', { count: activeKeys.length });
   const noNumber = isPaidPlan(account.plan) && t('rows.NumberOrder.choose');
   const tools = joinDetails(
     connected && t('rows.Integrations.count', { count: connected }),
@@ -45,9 +46,9 @@ export function useSettingGroups(account) {
         'call-outline',
         account.number ? formatFaxNumber(account.number) : noNumber,
       ),
-      counted('EmailToFax', 'mail-outline', account.registeredEmails.length),
+      row('EmailToFax', 'mail-outline', emailToFax.data?.address),
       row('Integrations', 'git-network-outline', tools),
-      counted('Developer', 'key-outline', activeKeys?.length),
+      row('Developer', 'key-outline', keys),
     ],
     safety: [
       row('Retention', 'archive-outline', formatRetention(account.retentionDays)),

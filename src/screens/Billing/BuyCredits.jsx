@@ -5,7 +5,7 @@ import {
   Button,
   ChoiceCard,
   ChoiceGroup,
-  Hero,
+  FigureHero,
   InnerFrame,
   Notice,
   QueryState,
@@ -54,17 +54,11 @@ export function BuyCredits({ navigation, route }) {
       <QueryState query={account}>
         {({ plan, creditsCents }) => (
           <>
-            <Hero>
-              <Text variant="caption" tone="onBrand">
-                {t('credits.balance')}
-              </Text>
-              <Text variant="display" tone="onBrand">
-                {formatMoney(creditsCents)}
-              </Text>
-              <Text variant="small" tone="onBrand" className="mt-1">
-                {t('credits.rate', { rate: formatMoney(PLANS[plan].pageCents) })}
-              </Text>
-            </Hero>
+            <FigureHero
+              label={t('credits.balance')}
+              figure={formatMoney(creditsCents)}
+              note={t('credits.rate', { rate: formatMoney(PLANS[plan].pageCents) })}
+            />
             {missingCents > 0 && (
               <Notice
                 tone="warning"

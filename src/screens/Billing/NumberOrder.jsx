@@ -1,17 +1,7 @@
 import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import { isPaidPlan } from '@faxwren/domain/pricing.js';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Hero,
-  InnerFrame,
-  QueryState,
-  SettingRow,
-  Text,
-} from '../../components';
-import { useCopy } from '../../hooks/useCopy';
+import { Card, EmptyState, FigureHero, InnerFrame, QueryState, SettingRow } from '../../components';
 import { useAccountQuery } from '../../services/Account/accountApi';
 import { useHeldNumbersQuery } from '../../services/Billing/billingApi';
 import { NumberReleaseNotice } from './NumberReleaseNotice';
@@ -19,26 +9,13 @@ import { NumberSearch } from './NumberSearch';
 
 function OwnNumber({ account, onKeep }) {
   const { t } = useTranslation('billing');
-  const copy = useCopy();
-  const number = formatFaxNumber(account.number);
   return (
     <>
-      <Hero>
-        <Text variant="caption" tone="onBrand">
-          {t('number.yours')}
-        </Text>
-        <Text variant="title" tone="onBrand" selectable>
-          {number}
-        </Text>
-        <Button
-          label={t('number.copy')}
-          icon="copy-outline"
-          variant="dark"
-          size="small"
-          className="mt-3 self-start"
-          onPress={() => copy(number)}
-        />
-      </Hero>
+      <FigureHero
+        label={t('number.yours')}
+        figure={formatFaxNumber(account.number)}
+        copyLabel={t('number.copy')}
+      />
       <NumberReleaseNotice account={account} onKeep={onKeep} />
       <Card divided>
         <SettingRow

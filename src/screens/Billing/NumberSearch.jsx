@@ -15,9 +15,9 @@ import {
   InnerFrame,
   SkeletonList,
   TextButton,
-  toast,
   useConfirm,
 } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import {
   useOrderNumberMutation,
   useSearchNumbersMutation,
@@ -29,7 +29,7 @@ export function NumberSearch() {
   const { t } = useTranslation('billing');
   const confirm = useConfirm();
   const [searchNumbers, found] = useSearchNumbersMutation();
-  const [orderNumber, { isLoading: isOrdering }] = useOrderNumberMutation();
+  const [orderNumber, { isLoading: isOrdering }] = useToastedMutation(useOrderNumberMutation());
   const [chosen, setChosen] = useState(null);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(numberSearchSchema),
@@ -52,7 +52,6 @@ export function NumberSearch() {
     });
     if (!isSure) return;
     const { error } = await orderNumber({ e164: chosen });
-    if (error) toast.error(error.message);
     if (error?.code === 'number_taken') await search();
   }
 

@@ -5,7 +5,7 @@ import {
   Button,
   Card,
   ChoiceGroup,
-  Hero,
+  FigureHero,
   InnerFrame,
   Notice,
   QueryState,
@@ -28,6 +28,14 @@ import { PurchaseProblem, RestoreButton, StoreState } from './StoreParts';
 
 const RECENT_ROWS = 5;
 
+// The store starts a dearer plan at once, and a cheaper one at the next renewal.
+const isDearer = (plan, other) => PLANS[plan].monthlyCents > PLANS[other].monthlyCents;
+
+function offerWord(currentPlan, plan) {
+  if (plan === currentPlan) return 'stay';
+  return isPaidPlan(currentPlan) ? 'switch' : 'subscribe';
+}
+
 function CurrentPlan({ account: { plan, includedPagesLeft, subscription } }) {
   const { t } = useTranslation('billing');
   const terms = isPaidPlan(plan)
@@ -36,19 +44,7 @@ function CurrentPlan({ account: { plan, includedPagesLeft, subscription } }) {
         subscription && t('plans.paidUntil', { date: formatDate(subscription.expiresAt) }),
       )
     : t('plans.freeTerms', { rate: formatMoney(PLANS.free.pageCents) });
-  return (
-    <Hero>
-      <Text variant="caption" tone="onBrand">
-        {t('plans.current')}
-      </Text>
-      <Text variant="title" tone="onBrand" level={2}>
-        {t(`planNames.${plan}`)}
-      </Text>
-      <Text variant="small" tone="onBrand">
-        {terms}
-      </Text>
-    </Hero>
-  );
+  return <FigureHero label={t('plans.current')} figure={t(`planNames.${plan}`)} note={terms} />;
 }
 
 function RecentHistory({ onSeeAll }) {
@@ -73,42 +69,34 @@ function RecentHistory({ onSeeAll }) {
   );
 }
 
-export function Plans({ navigation }) {
+/** `plan` in the route is the one to offer first. */
+export function Plans({ navigation, route }) {
   const { t } = useTranslation('billing');
   const accountQuery = useAccountQuery();
   const products = useProductsQuery();
   const [purchase, { error, isLoading, reset }] = usePurchaseMutation();
-  const [picked, setPicked] = useState(null);
-  const [nextPlan, setNextPlan] = useState(null);
+  const [picked, setPicked] = useState(route.params?.plan);
 
   const currentPlan = accountQuery.data?.plan;
   const offers = products.data?.filter(({ kind }) => kind === 'plan') ?? [];
-  const chosen = picked ?? offers.find(({ plan }) => plan === currentPlan) ?? offers[0];
+  const chosen = offers.find(({ plan }) => plan === (picked ?? currentPlan)) ?? offers[0];
+  const nextPlan =
+    currentPlan && offers.find(({ plan, renews }) => renews && isDearer(currentPlan, plan))?.plan;
   const canBuy = currentPlan && chosen && chosen.plan !== (nextPlan ?? currentPlan);
 
   async function subscribe() {
-    // The store starts a dearer plan at once, and any other at the next renewal.
-    const isUpgrade = PLANS[chosen.plan].monthlyCents > PLANS[currentPlan].monthlyCents;
+    const isUpgrade = isDearer(chosen.plan, currentPlan);
     if ((await purchase(chosen.id)).error) return;
     if (isUpgrade) toast.success(t('plans.joined', { plan: t(`planNames.${chosen.plan}`) }));
-    setNextPlan(isUpgrade || chosen.plan === currentPlan ? null : chosen.plan);
   }
 
   const needsNumber = currentPlan && isPaidPlan(currentPlan) && !accountQuery.data.number;
-  const footer = (canBuy || needsNumber || nextPlan) && (
+  const footer = (canBuy || needsNumber) && (
     <>
       <PurchaseProblem error={error} />
-      {nextPlan && (
-        <Notice
-          tone="success"
-          message={t('plans.startsAtRenewal', { plan: t(`planNames.${nextPlan}`) })}
-        />
-      )}
       {canBuy && (
         <Button
-          label={t(isPaidPlan(currentPlan) ? 'plans.switch' : 'plans.subscribe', {
-            price: chosen.price,
-          })}
+          label={t(`plans.${offerWord(currentPlan, chosen.plan)}`, { price: chosen.price })}
           busy={isLoading}
           onPress={subscribe}
         />
@@ -129,6 +117,14 @@ export function Plans({ navigation }) {
         {(account) => (
           <>
             <CurrentPlan account={account} />
+            {nextPlan && account.subscription && (
+              <Notice
+                message={t('plans.startsAtRenewal', {
+                  plan: t(`planNames.${nextPlan}`),
+                  date: formatDate(account.subscription.expiresAt),
+                })}
+              />
+            )}
             <NumberReleaseNotice account={account} />
             <StoreState products={products}>
               {() => (
@@ -140,7 +136,7 @@ export function Plans({ navigation }) {
                         product={offer}
                         isCurrent={offer.plan === currentPlan}
                         selected={offer.id === chosen.id}
-                        onPress={() => setPicked(offer)}
+                        onPress={() => setPicked(offer.plan)}
                       />
                     ))}
                   </ChoiceGroup>

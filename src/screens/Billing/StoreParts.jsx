@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryState, TextButton, toast } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useRestorePurchasesMutation } from '../../services/Billing/billingApi';
 
 /** The products query's states. A build with no store says so, with nothing to retry. */
@@ -27,11 +28,11 @@ export function PurchaseProblem({ error }) {
 
 export function RestoreButton({ onRestored }) {
   const { t } = useTranslation('billing');
-  const [restore, { isLoading }] = useRestorePurchasesMutation();
+  const [restore, { isLoading }] = useToastedMutation(useRestorePurchasesMutation());
 
   async function onPress() {
     const { data, error } = await restore();
-    if (error) return toast.error(error.message);
+    if (error) return;
     toast.success(t('restored', { count: data.restored }));
     onRestored();
   }

@@ -7,7 +7,7 @@ import {
   useAuditEventsInfiniteQuery,
   useExportAuditLogMutation,
 } from '../../services/Compliance/complianceApi';
-import { formatDateTime, joinDetails } from '../../utils/format';
+import { formatDateTime, formatShortId, joinDetails } from '../../utils/format';
 import { AuditFilters } from './AuditFilters';
 import { HipaaOnly } from './HipaaOnly';
 
@@ -18,11 +18,10 @@ const ACTOR_ICONS = {
   system: 'cog-outline',
 };
 const WORTH_A_LOOK = /failed|refused|\.locked/;
-const ID_CHARACTERS_SHOWN = 6;
 
 function EventRow({ action, actor, at, ip, faxId }) {
   const { t } = useTranslation('compliance');
-  const fax = faxId && t('audit.fax', { id: faxId.slice(-ID_CHARACTERS_SHOWN) });
+  const fax = faxId && t('audit.fax', { id: formatShortId(faxId) });
   return (
     <SettingRow
       icon={ACTOR_ICONS[actor]}

@@ -17,7 +17,10 @@ export function HipaaOnly({ title, children }) {
             icon="shield-checkmark-outline"
             title={t('hipaaOnly.title')}
             message={t('hipaaOnly.message')}
-            action={{ label: t('seePlans'), onPress: () => navigation.navigate('Plans') }}
+            action={{
+              label: t('seePlans'),
+              onPress: () => navigation.navigate('Plans', { plan: 'hipaa' }),
+            }}
           />
         )}
       </QueryState>

@@ -64,6 +64,8 @@ export function Retention({ navigation }) {
   const { plan, retentionDays } = query.data ?? {};
   const choices = plan ? [...PLANS[plan].retentionDays].sort((a, b) => a - b) : [];
   const days = picked ?? retentionDays;
+  const openPlans = () =>
+    navigation.navigate('Plans', { plan: plan === 'free' ? 'paid' : 'hipaa' });
 
   return (
     <InnerFrame
@@ -103,7 +105,7 @@ export function Retention({ navigation }) {
             {plan !== 'hipaa' && (
               <Notice
                 message={t(`retention.longer.${plan}`)}
-                action={{ label: t('seePlans'), onPress: () => navigation.navigate('Plans') }}
+                action={{ label: t('seePlans'), onPress: openPlans }}
               />
             )}
           </>

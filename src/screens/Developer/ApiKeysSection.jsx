@@ -10,10 +10,10 @@ import {
   Section,
   Text,
   TextButton,
-  toast,
   useConfirm,
 } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useApiKeysQuery, useRevokeApiKeyMutation } from '../../services/Developer/apiKeysApi';
 import { formatDateTime } from '../../utils/format';
 import { NewKeyDialog } from './NewKeyDialog';
@@ -21,7 +21,10 @@ import { NewKeyDialog } from './NewKeyDialog';
 function RevokeButton({ id, label }) {
   const { t } = useTranslation('security');
   const confirm = useConfirm();
-  const [revoke, { isLoading }] = useRevokeApiKeyMutation();
+  const [revoke, { isLoading }] = useToastedMutation(
+    useRevokeApiKeyMutation(),
+    t('keys.nowRevoked'),
+  );
 
   async function ask() {
     const isSure = await confirm({
@@ -30,10 +33,7 @@ function RevokeButton({ id, label }) {
       confirmLabel: t('keys.revoke'),
       destructive: true,
     });
-    if (!isSure) return;
-    const { error } = await revoke({ keyId: id });
-    if (error) toast.error(error.message);
-    else toast.success(t('keys.nowRevoked'));
+    if (isSure) await revoke({ keyId: id });
   }
 
   return (

@@ -1,17 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  Card,
-  Hero,
-  InnerFrame,
-  Notice,
-  QueryState,
-  SettingRow,
-  Text,
-} from '../../components';
+import { Card, FigureHero, InnerFrame, Notice, QueryState, SettingRow } from '../../components';
 import { selectUser } from '../../features/Session/sessionSlice';
-import { useCopy } from '../../hooks/useCopy';
 import { useEmailToFaxQuery } from '../../services/Email/emailApi';
 import { RegisteredAddresses } from './RegisteredAddresses';
 
@@ -21,29 +11,6 @@ const STEP_ICONS = {
   confirm: 'checkmark-done-outline',
 };
 
-function AddressHero({ address }) {
-  const { t } = useTranslation('email');
-  const copy = useCopy();
-  return (
-    <Hero>
-      <Text variant="caption" tone="onBrand">
-        {t('writeTo')}
-      </Text>
-      <Text variant="heading" tone="onBrand" selectable>
-        {address}
-      </Text>
-      <Button
-        label={t('copy')}
-        icon="copy-outline"
-        variant="dark"
-        size="small"
-        className="mt-3 self-start"
-        onPress={() => copy(address)}
-      />
-    </Hero>
-  );
-}
-
 export function EmailToFax() {
   const { t } = useTranslation('email');
   const query = useEmailToFaxQuery(useSelector(selectUser)?.emailVerified);
@@ -52,7 +19,7 @@ export function EmailToFax() {
       <QueryState query={query}>
         {({ address }) => (
           <>
-            <AddressHero address={address} />
+            <FigureHero label={t('writeTo')} figure={address} copyLabel={t('copy')} />
             <Card divided>
               {Object.entries(STEP_ICONS).map(([step, icon]) => (
                 <SettingRow

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryState, Sheet, Text, useConfirm } from '../../components';
 import { usePorts } from '../../context/PortsContext';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useToolConnectionsQuery } from '../../services/Integrations/connectionsApi';
 import {
   usePushesOfFaxQuery,
   usePushFaxMutation,
   usePushRulesQuery,
 } from '../../services/Integrations/pushesApi';
-import { succeeds } from '../../utils/succeeds';
 import { ResultChip } from './pushes/PushRow';
 import { useShared } from './rules/useShared';
 import { withConnections } from './rules/withConnections';
@@ -24,7 +24,7 @@ function Destination({ faxId, rule, connection, latest }) {
   const { t } = useTranslation('integrations');
   const { newId } = usePorts();
   const confirm = useConfirm();
-  const [pushFax, { isLoading }] = usePushFaxMutation();
+  const [pushFax, { isLoading }] = useToastedMutation(usePushFaxMutation());
   // Kept until the server has answered, so that pressing again after a timeout pushes once.
   const [requestId, setRequestId] = useState(newId);
   const shared = useShared(rule.include, connection);
@@ -40,7 +40,8 @@ function Destination({ faxId, rule, connection, latest }) {
       confirmLabel: label,
     };
     if (MAY_BE_THERE.includes(latest?.status) && !(await confirm(question))) return;
-    if (await succeeds(pushFax({ faxId, ruleId: rule.id, requestId }))) setRequestId(newId());
+    const { error } = await pushFax({ faxId, ruleId: rule.id, requestId });
+    if (!error) setRequestId(newId());
   }
 
   return (

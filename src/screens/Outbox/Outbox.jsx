@@ -23,6 +23,7 @@ export function Outbox({ navigation }) {
   const isOnline = useIsOnline();
   const [status, setStatus] = useStatusFilter();
   const list = usePagedList(useSentFaxesQuery, { status });
+  const hasFaxes = status !== null || list.items?.length !== 0;
 
   const filters = [
     { value: null, label: t('all') },
@@ -49,12 +50,14 @@ export function Outbox({ navigation }) {
         header={
           <>
             {!isOnline && <OfflineBanner message={t('offlineMessage')} />}
-            <FilterPills
-              label={t('filter')}
-              options={filters}
-              value={status}
-              onChange={setStatus}
-            />
+            {hasFaxes && (
+              <FilterPills
+                label={t('filter')}
+                options={filters}
+                value={status}
+                onChange={setStatus}
+              />
+            )}
           </>
         }
         empty={<EmptyState {...empty} />}

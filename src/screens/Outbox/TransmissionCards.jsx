@@ -1,14 +1,8 @@
 import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import { isInFlight } from '@faxwren/domain/faxState.js';
 import { useTranslation } from 'react-i18next';
-import { Card, IconBadge, Text, ValueRow } from '../../components';
-import {
-  formatCost,
-  formatDate,
-  formatMoney,
-  formatZonedDateTime,
-  joinDetails,
-} from '../../utils/format';
+import { Card, FaxIdRow, IconBadge, Text, ValueRow } from '../../components';
+import { formatCost, formatDate, formatMoney, formatZonedDateTime } from '../../utils/format';
 import { STATUS_LOOKS } from './statusLooks';
 
 export function StatusCard({ fax }) {
@@ -19,8 +13,13 @@ export function StatusCard({ fax }) {
       <Text variant="title" level={2} aria-live="polite" className="mt-1">
         {t(`status.${fax.status}`)}
       </Text>
-      <Text variant="small" tone="muted" className="w-full text-center">
-        {joinDetails(fax.remoteName, formatFaxNumber(fax.remoteNumber))}
+      {fax.remoteName ? (
+        <Text variant="label" className="w-full text-center">
+          {fax.remoteName}
+        </Text>
+      ) : null}
+      <Text variant="small" tone="muted" selectable>
+        {formatFaxNumber(fax.remoteNumber)}
       </Text>
     </Card>
   );
@@ -47,7 +46,8 @@ export function FactsCard({ fax }) {
         value={fax.coverSheet ? t('facts.withCover', { pages: fax.pageCount }) : fax.pageCount}
       />
       <ValueRow label={isInFlight(fax) ? t('facts.held') : t('facts.charged')} value={cost} />
-      <ValueRow label={t('facts.keptUntil')} value={formatDate(fax.purgeAt)} />
+      <ValueRow label={t('keptUntil')} value={formatDate(fax.purgeAt)} />
+      <FaxIdRow id={fax.id} />
     </Card>
   );
 }

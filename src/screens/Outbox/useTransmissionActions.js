@@ -5,6 +5,7 @@ import { SHARED_REFUSALS } from '@faxwren/domain/refusal.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast, useConfirm } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useAccountQuery } from '../../services/Account/accountApi';
 import { useDeleteFaxMutation } from '../../services/Faxes/faxApi';
 import {
@@ -13,14 +14,13 @@ import {
   useShareReceiptMutation,
 } from '../../services/Outbox/outboxApi';
 import { formatCost } from '../../utils/format';
-import { succeeds } from '../../utils/succeeds';
 
 function useRetry(fax) {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { data: account } = useAccountQuery();
-  const [retryFax, { isLoading }] = useRetryFaxMutation();
+  const [retryFax, { isLoading }] = useToastedMutation(useRetryFaxMutation());
   if (!account || !canRetry(fax)) return null;
 
   const price = quote(account, fax.pageCount);
@@ -45,7 +45,7 @@ function useRetry(fax) {
       toast.error(SHARED_REFUSALS.not_enough_credits.message);
       navigation.navigate('BuyCredits', { missingCents: price.missingCents });
     } else if (await confirm(question)) {
-      await succeeds(retryFax({ faxId: fax.id, maxCents: price.cents }));
+      await retryFax({ faxId: fax.id, maxCents: price.cents });
     }
   }
   return { label: t('retry.action', words), icon: 'refresh', busy: isLoading, onPress };
@@ -54,7 +54,7 @@ function useRetry(fax) {
 function useCancel(fax) {
   const { t } = useTranslation('outbox');
   const confirm = useConfirm();
-  const [cancelFax, { isLoading }] = useCancelFaxMutation();
+  const [cancelFax, { isLoading }] = useToastedMutation(useCancelFaxMutation());
 
   async function onPress() {
     const question = {
@@ -64,7 +64,7 @@ function useCancel(fax) {
       cancelLabel: t('stop.keep'),
       destructive: true,
     };
-    if (await confirm(question)) await succeeds(cancelFax({ faxId: fax.id }));
+    if (await confirm(question)) await cancelFax({ faxId: fax.id });
   }
   return canCancel(fax)
     ? { label: t('stop.action'), icon: 'close-circle-outline', busy: isLoading, onPress }
@@ -75,7 +75,7 @@ function useDelete(fax) {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [deleteFax] = useDeleteFaxMutation();
+  const [deleteFax] = useToastedMutation(useDeleteFaxMutation(), t('remove.done'));
 
   async function onPress() {
     const question = {
@@ -85,10 +85,9 @@ function useDelete(fax) {
       confirmLabel: t('delete'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await succeeds(deleteFax({ faxId: fax.id })))) {
-      toast.success(t('remove.done'));
-      navigation.navigate('Outbox');
-    }
+    if (!(await confirm(question))) return;
+    const { error } = await deleteFax({ faxId: fax.id });
+    if (!error) navigation.navigate('Outbox');
   }
   return isInFlight(fax)
     ? null
@@ -97,8 +96,8 @@ function useDelete(fax) {
 
 function useReceipt(fax) {
   const { t } = useTranslation('outbox');
-  const [shareReceipt, { isLoading }] = useShareReceiptMutation();
-  const onPress = () => succeeds(shareReceipt({ faxId: fax.id, completedAt: fax.completedAt }));
+  const [shareReceipt, { isLoading }] = useToastedMutation(useShareReceiptMutation());
+  const onPress = () => shareReceipt({ faxId: fax.id, completedAt: fax.completedAt });
   return isInFlight(fax)
     ? null
     : { label: t('shareReceipt'), icon: 'share-outline', busy: isLoading, onPress };

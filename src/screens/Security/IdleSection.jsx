@@ -15,20 +15,16 @@ import {
   Select,
   SettingRow,
   Switch,
-  toast,
 } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useAccountQuery } from '../../services/Account/accountApi';
 import { useSetAppLockMutation } from '../../services/Security/securityApi';
 
 function AppLockSetting({ saved }) {
   const { t } = useTranslation('security');
-  const [setAppLock, { isLoading, originalArgs }] = useSetAppLockMutation();
+  const [setAppLock, { isLoading, originalArgs }] = useToastedMutation(useSetAppLockMutation());
   const appLock = isLoading ? originalArgs : saved;
-
-  async function change(fields) {
-    const { error } = await setAppLock({ ...appLock, ...fields });
-    if (error) toast.error(error.message);
-  }
+  const change = (fields) => setAppLock({ ...appLock, ...fields });
 
   return (
     <View className="gap-3 py-3">

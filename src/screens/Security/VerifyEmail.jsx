@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Card, SettingRow, toast } from '../../components';
 import { selectUser } from '../../features/Session/sessionSlice';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import {
   useCheckVerificationMutation,
   useSendVerificationMutation,
@@ -12,20 +13,14 @@ import {
 export function VerifyEmail() {
   const { t } = useTranslation('security');
   const { email, emailVerified } = useSelector(selectUser);
-  const [send, sending] = useSendVerificationMutation();
-  const [check, checking] = useCheckVerificationMutation();
+  const [send, sending] = useToastedMutation(useSendVerificationMutation(), t('signIn.resent'));
+  const [check, checking] = useToastedMutation(useCheckVerificationMutation());
   if (emailVerified || !email) return null;
-
-  async function resend() {
-    const { error } = await send();
-    if (error) toast.error(error.message);
-    else toast.success(t('signIn.resent'));
-  }
 
   async function recheck() {
     const { data: isVerified, error } = await check();
     if (isVerified) toast.success(t('signIn.nowVerified'));
-    else toast.error(error?.message ?? t('signIn.notYet'));
+    else if (!error) toast.error(t('signIn.notYet'));
   }
 
   return (
@@ -50,7 +45,7 @@ export function VerifyEmail() {
           variant="secondary"
           label={t('signIn.resend')}
           busy={sending.isLoading}
-          onPress={resend}
+          onPress={() => send()}
         />
       </View>
     </Card>

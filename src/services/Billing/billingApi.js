@@ -5,12 +5,12 @@ import { callable, liveList, portCall } from '../endpoints';
 
 const UNANSWERED = ['network', 'timeout', 'unexpected'];
 
-/** Our products that the store sells, each with the store's own `price` text. */
+/** Our products that the store sells, with its `price` text. A subscription's next one `renews`. */
 async function listProducts({ billing }) {
   const offered = await withTimeout(billing.getProducts());
   return offered
     .filter(({ productId }) => productById(productId))
-    .map(({ productId, price }) => ({ ...productById(productId), price }));
+    .map(({ productId, price, renews }) => ({ ...productById(productId), price, renews }));
 }
 
 async function purchase({ billing, backend }, productId) {
@@ -41,10 +41,10 @@ export const {
   useHeldNumbersQuery,
   useSearchNumbersMutation,
   useOrderNumberMutation,
-} = api.injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: ['Products'] }).injectEndpoints({
   endpoints: (build) => ({
-    products: build.query(portCall(listProducts)),
-    purchase: build.mutation(portCall(purchase)),
+    products: build.query({ ...portCall(listProducts), providesTags: ['Products'] }),
+    purchase: build.mutation({ ...portCall(purchase), invalidatesTags: ['Products'] }),
     restorePurchases: build.mutation(portCall(restorePurchases)),
     ledger: build.query(
       liveList(({ limit }, uid) => ({

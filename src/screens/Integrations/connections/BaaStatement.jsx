@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Checkbox, useConfirm } from '../../../components';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { useStateToolBaaMutation } from '../../../services/Integrations/connectionsApi';
 import { formatDate } from '../../../utils/format';
-import { succeeds } from '../../../utils/succeeds';
 import { aboutTool } from '../wording';
 
 export function BaaStatement({ connection }) {
   const { t } = useTranslation('integrations');
   const confirm = useConfirm();
-  const [stateBaa, { isLoading }] = useStateToolBaaMutation();
+  const [stateBaa, { isLoading }] = useToastedMutation(useStateToolBaaMutation());
   const { id, baaStatedAt } = connection;
 
   async function change(held) {
@@ -19,7 +19,7 @@ export function BaaStatement({ connection }) {
       message: t(`baa.${verb}Message`, aboutTool(connection)),
       confirmLabel: t(`baa.${verb}`),
     };
-    if (await confirm(question)) await succeeds(stateBaa({ connectionId: id, held }));
+    if (await confirm(question)) await stateBaa({ connectionId: id, held });
   }
 
   return (

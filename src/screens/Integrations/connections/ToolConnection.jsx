@@ -1,3 +1,4 @@
+import { isUnderHipaa } from '@faxwren/domain/integrations/rules.js';
 import { TOOLS } from '@faxwren/domain/integrations/tools.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import {
   useConfirm,
   ValueRow,
 } from '../../../components';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { useAccountQuery } from '../../../services/Account/accountApi';
 import {
   useDisconnectToolMutation,
@@ -30,7 +32,7 @@ function DisconnectRow({ connection }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [disconnect, { isLoading }] = useDisconnectToolMutation();
+  const [disconnect, { isLoading }] = useToastedMutation(useDisconnectToolMutation());
   const words = aboutTool(connection);
 
   async function onPress() {
@@ -43,7 +45,7 @@ function DisconnectRow({ connection }) {
     });
     if (!isSure) return;
     const { data, error } = await disconnect({ connectionId: connection.id });
-    if (error) return toast.error(error.message);
+    if (error) return;
     if (data.revoked) toast.success(t('connection.disconnected', words));
     else
       toast.info(t('connection.removeThere', words), {
@@ -89,7 +91,7 @@ function Details({ connection }) {
           value={lastPushAt ? formatDateTime(lastPushAt) : t('connection.noPushes')}
         />
       </Card>
-      {account?.plan === 'hipaa' && (
+      {account && isUnderHipaa(account) && (
         <Card>
           <BaaStatement connection={connection} />
         </Card>

@@ -2,22 +2,22 @@ import { TOOLS } from '@faxwren/domain/integrations/tools.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { useStartConnectionMutation } from '../../../services/Integrations/connectionsApi';
-import { succeeds } from '../../../utils/succeeds';
 import { aboutTool } from '../wording';
 import { WebhookSheet } from './WebhookSheet';
 
 /** `connect(tool)`, or `connect(tool, connection)` to reconnect. Render `sheets` beside it. */
 export function useConnect() {
   const { t } = useTranslation('integrations');
-  const [start, { isLoading, originalArgs }] = useStartConnectionMutation();
+  const [start, { isLoading, originalArgs }] = useToastedMutation(useStartConnectionMutation());
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
 
   function connect(tool, connection) {
     const { byUrl, regions } = TOOLS[tool];
     if (byUrl || (regions && !connection)) setAsking({ tool, connection });
-    else succeeds(start({ tool, connectionId: connection?.id }));
+    else start({ tool, connectionId: connection?.id });
   }
 
   function sheetFor({ tool, connection }) {
@@ -26,7 +26,7 @@ export function useConnect() {
     const actions = TOOLS[tool].regions.map((region) => ({
       icon: 'globe-outline',
       title: t(`catalog.regions.${region}`),
-      onPress: () => succeeds(start({ tool, region })),
+      onPress: () => start({ tool, region }),
     }));
     return (
       <ActionSheet

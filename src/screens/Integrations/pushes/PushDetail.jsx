@@ -11,9 +11,9 @@ import {
   Text,
   ValueRow,
 } from '../../../components';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { usePushQuery, useReplayPushMutation } from '../../../services/Integrations/pushesApi';
 import { formatDateTime, formatTime } from '../../../utils/format';
-import { succeeds } from '../../../utils/succeeds';
 import { Gone } from '../Gone';
 import { Grid } from '../Grid';
 import { SubFrame } from '../SubFrame';
@@ -24,7 +24,7 @@ function Actions({ push }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const next = useNextStep(push);
-  const [replay, { isLoading }] = useReplayPushMutation();
+  const [replay, { isLoading }] = useToastedMutation(useReplayPushMutation());
   const { id: pushId, faxId, event, status, reason } = push;
   const mayBeFixedInTool = status === 'held' && !['paused', 'signed_out'].includes(reason);
 
@@ -36,7 +36,7 @@ function Actions({ push }) {
           variant="secondary"
           label={t('pushes.checkNow')}
           busy={isLoading}
-          onPress={() => succeeds(replay({ pushId }))}
+          onPress={() => replay({ pushId })}
         />
       )}
       {faxId && (

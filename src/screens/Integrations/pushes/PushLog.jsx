@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, FilterPills, Notice, PagedList, toast } from '../../../components';
 import { usePagedList } from '../../../hooks/usePagedList';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import {
   usePushesQuery,
   usePushRulesQuery,
@@ -17,14 +18,13 @@ const STATUSES = ['failed', 'held', 'retrying', 'unsure', 'skipped', 'done'];
 function ReplayAll() {
   const { t } = useTranslation('integrations');
   const { data: failed = [] } = usePushesQuery({ status: 'failed', limit: 100 });
-  const [replayAll, { isLoading }] = useReplayFailedPushesMutation();
+  const [replayAll, { isLoading }] = useToastedMutation(useReplayFailedPushesMutation());
   const { data: rules = [] } = usePushRulesQuery();
   if (!failed.some((push) => isReplayedWithAll(push, rules))) return null;
 
   async function onPress() {
-    const { data, error } = await replayAll();
-    if (error) toast.error(error.message);
-    else toast.info(t('pushes.replayed', data));
+    const { data } = await replayAll();
+    if (data) toast.info(t('pushes.replayed', data));
   }
   return (
     <Notice

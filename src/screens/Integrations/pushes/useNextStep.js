@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components';
 import { usePorts } from '../../../context/PortsContext';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { useReplayPushMutation } from '../../../services/Integrations/pushesApi';
-import { succeeds } from '../../../utils/succeeds';
 import { aboutTool } from '../wording';
 
 /** The one thing most worth doing about a push: a button's props with a `short` label, or null. */
@@ -13,7 +13,7 @@ export function useNextStep(push) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { links } = usePorts();
-  const [replayPush, { isLoading }] = useReplayPushMutation();
+  const [replayPush, { isLoading }] = useToastedMutation(useReplayPushMutation());
   const { id: pushId, status, reason, recordUrl, connectionId, ruleId } = push;
   const words = aboutTool(push);
 
@@ -25,7 +25,7 @@ export function useNextStep(push) {
       message: t('pushes.againMessage', words),
       confirmLabel: t('pushes.again'),
     };
-    if (status !== 'unsure' || (await confirm(question))) await succeeds(replayPush({ pushId }));
+    if (status !== 'unsure' || (await confirm(question))) await replayPush({ pushId });
   }
 
   if (status === 'held' && reason === 'signed_out') {

@@ -9,11 +9,11 @@ import { Button, Notice, toast, useConfirm } from '../../../components';
 import { usePorts } from '../../../context/PortsContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import {
   useDeletePushRuleMutation,
   useSavePushRuleMutation,
 } from '../../../services/Integrations/pushesApi';
-import { succeeds } from '../../../utils/succeeds';
 import { SubFrame } from '../SubFrame';
 import { useIsRoomy } from '../useIsRoomy';
 import { aboutTool, reasonOf } from '../wording';
@@ -27,7 +27,10 @@ import { WhichFaxes } from './WhichFaxes';
 function useDeleteAction(rule, onDeleted) {
   const { t } = useTranslation('integrations');
   const confirm = useConfirm();
-  const [deleteRule, { isLoading, isSuccess }] = useDeletePushRuleMutation();
+  const [deleteRule, { isLoading, isSuccess }] = useToastedMutation(
+    useDeletePushRuleMutation(),
+    t('editor.deleted'),
+  );
 
   async function onPress() {
     const isSure = await confirm({
@@ -37,10 +40,7 @@ function useDeleteAction(rule, onDeleted) {
       confirmLabel: t('delete'),
       destructive: true,
     });
-    if (isSure && (await succeeds(deleteRule({ ruleId: rule.id })))) {
-      toast.success(t('editor.deleted'));
-      onDeleted();
-    }
+    if (isSure && !(await deleteRule({ ruleId: rule.id })).error) onDeleted();
   }
   return (
     rule && {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Icon, Notice, Text, TextButton } from '../../../components';
 import { usePorts } from '../../../context/PortsContext';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import {
   usePausePushRuleMutation,
   useSendTestPushMutation,
 } from '../../../services/Integrations/pushesApi';
-import { succeeds } from '../../../utils/succeeds';
 import { named, reasonOf, sharingOf, titleOf, triggerOf } from '../wording';
 import { TestDialog } from './TestDialog';
 import { useShared } from './useShared';
@@ -16,8 +16,8 @@ function RuleActions({ rule: { id: ruleId, tool, paused }, title }) {
   const { t } = useTranslation('integrations');
   const navigation = useNavigation();
   const { newId } = usePorts();
-  const [sendTest, test] = useSendTestPushMutation();
-  const [pause] = usePausePushRuleMutation();
+  const [sendTest, test] = useToastedMutation(useSendTestPushMutation());
+  const [pause] = useToastedMutation(usePausePushRuleMutation());
   const labels = (key) => ({ label: t(key), 'aria-label': named(t(key), title) });
 
   return (
@@ -25,12 +25,12 @@ function RuleActions({ rule: { id: ruleId, tool, paused }, title }) {
       <TextButton
         {...labels('test.send')}
         busy={test.isLoading}
-        onPress={() => succeeds(sendTest({ ruleId, requestId: newId() }))}
+        onPress={() => sendTest({ ruleId, requestId: newId() })}
       />
       <TextButton
         {...labels(paused ? 'rules.resume' : 'rules.pause')}
         className="min-w-16"
-        onPress={() => succeeds(pause({ ruleId, paused: !paused }))}
+        onPress={() => pause({ ruleId, paused: !paused })}
       />
       <TextButton
         {...labels('rules.edit')}

@@ -1,4 +1,4 @@
-import { optInsOf } from '@faxwren/domain/integrations/rules.js';
+import { isUnderHipaa, optInsOf } from '@faxwren/domain/integrations/rules.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ export function WhatIsShared({ control, connection }) {
         title={t('editor.always')}
         message={t('editor.alwaysHint')}
       />
-      {account?.plan === 'hipaa' && (
+      {account && isUnderHipaa(account) && (
         <Card inset>
           <BaaStatement connection={connection} />
         </Card>

@@ -1,7 +1,8 @@
 import { TOOLS } from '@faxwren/domain/integrations/tools.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceCard, ChoiceGroup, Labelled, Select, toast } from '../../../components';
+import { Button, ChoiceCard, ChoiceGroup, Labelled, Select } from '../../../components';
+import { useToastedMutation } from '../../../hooks/useToastedMutation';
 import { useCreateToolLogMutation } from '../../../services/Integrations/connectionsApi';
 import { joinDetails } from '../../../utils/format';
 import { Grid } from '../Grid';
@@ -53,7 +54,7 @@ function ContactOptions({ control, connection }) {
 export function WhereTheyGo({ control, connection, connections, onConnection, onMove }) {
   const { t } = useTranslation('integrations');
   const { field: destination, fieldState } = useController({ control, name: 'destination' });
-  const [createLog, log] = useCreateToolLogMutation();
+  const [createLog, log] = useToastedMutation(useCreateToolLogMutation());
   const { kind, pickers, createsLog } = TOOLS[connection.tool];
 
   function moveTo(place) {
@@ -69,9 +70,8 @@ export function WhereTheyGo({ control, connection, connections, onConnection, on
   }
 
   async function startLog() {
-    const { data, error } = await createLog({ connectionId: connection.id });
-    if (error) toast.error(error.message);
-    else moveTo(data.destination);
+    const { data } = await createLog({ connectionId: connection.id });
+    if (data) moveTo(data.destination);
   }
 
   return (
