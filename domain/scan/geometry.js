@@ -8,7 +8,7 @@ export const WHOLE_PHOTO = Object.freeze([
   { x: 0, y: 1 },
 ]);
 
-export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -65,9 +65,12 @@ export function project({ a, b, c, d, e, f, g, h }, u, v) {
   return { x: (a * u + b * v + c) / w, y: (d * u + e * v + f) / w };
 }
 
-/** The share of two convex quads' joint area that both cover (intersection over union). */
+/** The part of a polygon that lies within a convex one. */
+export const partWithin = (polygon, convex) => sidesOf(convex).reduce(clipToRightOf, polygon);
+
+/** The share of two convex polygons' joint area that both cover (intersection over union). */
 export function overlap(quad, other) {
-  const shared = areaOf(sidesOf(other).reduce(clipToRightOf, quad));
+  const shared = areaOf(partWithin(quad, other));
   return shared / (areaOf(quad) + areaOf(other) - shared);
 }
 

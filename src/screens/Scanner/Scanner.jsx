@@ -71,7 +71,11 @@ export function Scanner({ navigation }) {
     >
       <View className="flex-1">
         {/* The camera keeps running under the review, so that it is ready for the next page. */}
-        <View aria-hidden={Boolean(shot)} className="w-full max-w-[760px] flex-1 self-center px-4">
+        <View
+          collapsable={false}
+          aria-hidden={Boolean(shot)}
+          className="w-full max-w-[760px] flex-1 self-center px-4"
+        >
           <View className="flex-1 overflow-hidden rounded-3xl bg-ink">
             {isCameraOn && (
               <Viewfinder

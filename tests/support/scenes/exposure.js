@@ -14,7 +14,7 @@ function createShadow(dice, noise, softness) {
 }
 
 /** Lights an RGB picture in place as a room and a sensor would: unevenly, tinted and with grain. */
-export function expose(data, { width, height }, dice, { brightness, shadow }) {
+export function expose(data, { width, height }, dice, { brightness, shadow, glare }) {
   const noise = createNoise(dice);
   const shadowAt = shadow ? createShadow(dice, noise, shadow.softness) : () => 0;
   const [slopeX, slopeY, vignette] = [dice.around(0.3), dice.around(0.3), dice.between(0, 0.5)];
@@ -23,6 +23,7 @@ export function expose(data, { width, height }, dice, { brightness, shadow }) {
   const shadowTint = dice.around(0.12);
   const loss = [1 - shadowTint, 1, 1 + shadowTint].map((share) => share * (shadow?.depth ?? 0));
   const grain = dice.between(1, 5);
+  const [glareX, glareY] = [dice.around(0.4), dice.around(0.4)];
   const side = Math.max(width, height);
 
   for (let row = 0, at = 0; row < height; row++) {
@@ -32,10 +33,11 @@ export function expose(data, { width, height }, dice, { brightness, shadow }) {
       const falloff = slopeX * x + slopeY * y - vignette * (x * x + y * y);
       const light = brightness * (1 + falloff + 0.025 * noise(x * 6, y * 6));
       const shaded = shadowAt(x, y);
+      const sheen = glare / (1 + 40 * ((x - glareX) ** 2 + (y - glareY) ** 2));
       const speck = dice.around(grain);
       for (let channel = 0; channel < 3; channel++, at++) {
-        const level = data[at] * light * tint[channel] * (1 - shaded * loss[channel]) + speck;
-        data[at] = Math.min(255, Math.max(0, level));
+        const level = data[at] * light * tint[channel] * (1 - shaded * loss[channel]);
+        data[at] = Math.min(255, Math.max(0, level + sheen * (1.2 - level / 255) + speck));
       }
     }
   }

@@ -1,3 +1,4 @@
+import { WHOLE_PHOTO, overlap, partWithin } from '@faxwren/domain/scan/geometry.js';
 import sharp from 'sharp';
 import { createCamera, placement } from './camera.js';
 import { createDice } from './dice.js';
@@ -52,8 +53,7 @@ export async function createScene(kind, seed, choices = {}) {
   const ofKind = PAGE_KINDS[kind] ?? EMPTY_KINDS[kind];
   const plan = { frame: dice.pick(FRAMES), ...everyday(dice), ...ofKind(dice), ...choices };
   const { width, height } = plan.frame;
-  const { colour, layout, corner, curl } = plan;
-  const page = { ...plan.paper, colour, layout, corner, curl };
+  const page = { ...plan, ...plan.paper };
 
   const bend = createBend(dice, page);
   const outline = centred(page.width, page.height).map(bend);
@@ -75,7 +75,9 @@ export async function createScene(kind, seed, choices = {}) {
     .toBuffer();
   expose(picture, raw, dice, plan);
   const lens = { sigma: plan.blur, precision: 'float', minAmplitude: 0.01 };
-  const jpeg = await sharp(picture, { raw }).blur(lens).jpeg({ quality: 90 }).toBuffer();
+  const photo = sharp(picture, { raw }).blur(lens);
+  if (plan.isSharpened) photo.sharpen({ sigma: 1.2 });
+  const jpeg = await photo.jpeg({ quality: 85 }).toBuffer();
 
   const corners = outline.map(camera.toPhoto).map(([x, y]) => ({ x: x / width, y: y / height }));
   return { jpeg, width, height, corners: plan.setting ? corners : null };
@@ -92,3 +94,7 @@ export async function pixelsOf(photo, maxSide) {
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height, channels: 4 };
 }
+
+/** How well found corners match the true ones, over what the photo shows of both. */
+export const overlapInView = (found, truth) =>
+  found && truth ? overlap(partWithin(found, WHOLE_PHOTO), partWithin(truth, WHOLE_PHOTO)) : 0;

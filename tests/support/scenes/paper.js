@@ -1,6 +1,8 @@
 import { centred, oval, rectangle, subdivided } from './pen.js';
 import { printOn } from './print.js';
 
+const BLACK = [0, 0, 0];
+
 const dimmed = (colour, share) => colour.map((level) => level * share);
 
 /** How paper that was rolled or folded moves each of its points, by up to `curl` inches. */
@@ -27,15 +29,42 @@ function withoutCorner(outline, dice, { width }) {
   return { outline: outline.toSpliced(index, 1, ...cut), flap: [...cut, [x - across, y - down]] };
 }
 
+/** Folds and crumples catch the light unevenly, which draws edges right across the paper. */
+const WEAR = {
+  folds(pen, dice, { width, height }) {
+    const panels = dice.whole(2, 3);
+    for (let panel = 0; panel < panels; panel++) {
+      const top = height * (panel / panels - 0.5);
+      const strip = (tall) => subdivided(rectangle(-width / 2, top, width, tall));
+      pen.fill(strip(height / panels), BLACK, dice.between(0, 0.16));
+      if (panel > 0) pen.fill(strip(0.03), BLACK, dice.between(0, 0.25));
+    }
+    const half = subdivided(rectangle(0, -height / 2, width / 2, height));
+    if (dice.chance(0.4)) pen.fill(half, BLACK, dice.between(0.02, 0.1));
+  },
+  crumples(pen, dice, { width, height }) {
+    for (let facet = 0; facet < 14; facet++) {
+      const middle = dice.around(height * 0.35);
+      const point = () => [dice.around(width / 2), middle + dice.around(height * 0.15)];
+      pen.fill([point(), point(), point()], BLACK, dice.between(0.02, 0.1));
+    }
+  },
+};
+
+/** Roughens the top and bottom of an outline, as tearing it off a roll does. */
+const ragged = (edge, dice, { height, tear }) =>
+  edge.map(([x, y]) => [x, Math.abs(y) === height / 2 ? y + dice.around(tear) : y]);
+
 export function drawSheet(pen, dice, page) {
   const whole = centred(page.width, page.height);
   const { outline, flap } = page.corner ? withoutCorner(whole, dice, page) : { outline: whole };
-  const edge = subdivided(outline);
+  const edge = ragged(subdivided(outline), dice, page);
   pen.shadow(edge, [dice.around(0.09), dice.around(0.09)], dice.between(0.1, 0.5));
-  pen.stroke([[...edge, edge[0]]], [0, 0, 0], 0.04, dice.between(0.03, 0.2));
+  pen.stroke([[...edge, edge[0]]], BLACK, 0.04, dice.between(0.03, 0.2));
   pen.fill(edge, page.colour);
   const shrunk = pen.through((point) => point.map((value) => value * 0.88));
   printOn(flap ? shrunk : pen, dice, page);
+  WEAR[page.wear]?.(pen, dice, page);
   if (page.corner === 'folded') {
     pen.shadow(flap, [0.05, 0.05], 0.5);
     pen.fill(flap, dimmed(page.colour, dice.between(0.88, 1.02)));
@@ -98,7 +127,7 @@ export const SETTINGS = {
     const depth = dice.between(0.02, 0.07);
     const gutter = pen.at({ x: (side * page.width) / 2 });
     for (const width of [0.04, 0.06, 0.1, 0.2, 0.3, 0.45]) {
-      gutter.fill(subdivided(centred(width, page.height)), [0, 0, 0], depth);
+      gutter.fill(subdivided(centred(width, page.height)), BLACK, depth);
     }
   },
 };
