@@ -1,4 +1,4 @@
-const OAUTH_TOOLS = ['hubspot', 'clio', 'asana', 'notion', 'airtable', 'sheets', 'slack'];
+import { OAUTH_TOOL_IDS } from '@faxwren/domain/integrations/tools.js';
 
 /** What to paste for the tools that connect by URL. */
 export const WEBHOOK_URLS = {
@@ -17,6 +17,6 @@ export function devToolSettings(toolsUrl) {
     siteUrl: `${toolsUrl}/${tool}/site`,
   });
   return Object.fromEntries(
-    OAUTH_TOOLS.map((tool) => [tool, { ...clientOf(tool), ...addressesOf(tool) }]),
+    OAUTH_TOOL_IDS.map((tool) => [tool, { ...clientOf(tool), ...addressesOf(tool) }]),
   );
 }

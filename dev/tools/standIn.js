@@ -4,6 +4,7 @@ import { addOAuthServer } from './oauthServer.js';
 const BODY_LIMIT = '30mb';
 // Tiny, so that every list has several pages.
 const PAGE_SIZE = 2;
+const LATE_FAULTS = ['crashed', 'lostReply'];
 
 const answer = (response, [status, body, headers = {}]) =>
   response.status(status).set(headers).send(body);
@@ -38,14 +39,13 @@ export function createStandIn(vendor, { clock }) {
 
   /**
    * A handler that `fail` can upset. `throttled`, `unavailable` and `rejected` refuse the request;
-   * `crashed` and `lostReply` do the work first; `lostRequest` hangs up without doing it.
+   * `lostRequest` hangs up. `crashed`, `lostReply` and any that is `late` do the work first.
    */
   const step = (name, handle) => async (request, response) => {
     const scripted = faults.find((each) => each.step === name);
     faults = faults.filter((each) => each !== scripted);
     const fault = scripted?.fault;
-    const reply =
-      !fault || fault === 'crashed' || fault === 'lostReply' ? await handle(request) : null;
+    const reply = !fault || scripted.late ? await handle(request) : null;
     if (fault?.startsWith('lost')) request.socket.destroy();
     else answer(response, errors[fault] ?? reply);
   };
@@ -76,8 +76,8 @@ export function createStandIn(vendor, { clock }) {
 
   const controls = {
     ...oauth?.controls,
-    fail({ fault, step: name = 'write', times = 1 }) {
-      faults.push(...Array.from({ length: times }, () => ({ fault, step: name })));
+    fail({ fault, step: name = 'write', times = 1, late = LATE_FAULTS.includes(fault) }) {
+      faults.push(...Array.from({ length: times }, () => ({ fault, step: name, late })));
     },
     /** Deletes the column, channel, project or webhook with this name. */
     remove: ({ name }) => void hidden.add(name),

@@ -70,13 +70,15 @@ export const ruleSchema = z
 
 /** All that can be told before the fax is summarized. */
 export const ruleTakes = (rule, { status, remoteNumber }) =>
-  !rule.paused &&
   rule.events.includes(status) &&
   (rule.numbers.length === 0 || rule.numbers.includes(remoteNumber));
 
-/** On the HIPAA plan, details go only to a vendor that the user says they hold a BAA with. */
+/** A clinic that signed our BAA still receives patients' faxes after its plan has lapsed. */
+export const isUnderHipaa = (user) => user.plan === 'hipaa' || Boolean(user.baaSignedAt);
+
+/** Under HIPAA, details go only to a vendor that the user says they hold a BAA with. */
 export const maySeeDetails = (user, connection) =>
-  user.plan !== 'hipaa' || Boolean(connection.baaStatedAt);
+  !isUnderHipaa(user) || Boolean(connection.baaStatedAt);
 
 /** The name of where a rule writes, such as a project or a channel. A CRM has no fixed place. */
 export function placeOf({ tool, destination }, connection) {

@@ -68,6 +68,7 @@ export const TOOLS = {
 };
 
 export const TOOL_IDS = Object.keys(TOOLS);
+export const OAUTH_TOOL_IDS = TOOL_IDS.filter((tool) => !TOOLS[tool].byUrl);
 export const TOOL_KINDS = ['crm', 'project', 'chat'];
 
 export const MAX_CONNECTIONS = 20;

@@ -37,8 +37,7 @@ test('backs off for 24 hours, then fails and can be replayed', async () => {
   await office.receive();
   let push = await onlyPush();
   while (push.status === 'retrying') {
-    t.standIns.clock.advance(secondsBetween(t.ctx.clock.now(), push.nextTryAt) + 1);
-    await t.runJobs();
+    await t.wait(secondsBetween(t.ctx.clock.now(), push.nextTryAt) + 1);
     push = await onlyPush();
   }
   expect(push).toMatchObject({ status: 'failed', reason: 'unavailable' });
@@ -73,7 +72,7 @@ test.each([
   const dying = runJob(t.ctx, (await office.mine('jobs', { type: 'deliverPush' }))[0].id);
   await vi.waitFor(() => expect(t.tools[tool].records).toHaveLength(1), 20_000);
 
-  await t.advance(10 * MINUTE);
+  await t.wait(10 * MINUTE);
   release();
   await dying;
   expect(await onlyPush()).toMatchObject({ status });
@@ -84,7 +83,7 @@ test('a lagging search is given time before it is believed', async () => {
   await office.setUp('hubspot');
   t.tools.hubspot.fail({ fault: 'lostReply' });
   await office.receive();
-  for (let minute = 0; minute < 6; minute += 1) await t.advance(MINUTE);
+  for (let minute = 0; minute < 6; minute += 1) await t.wait(MINUTE);
   expect(await onlyPush()).toMatchObject({ status: 'done' });
   expect(t.tools.hubspot.records).toHaveLength(1);
 });
@@ -110,7 +109,7 @@ test('a deleted column is named, mailed about once, and the pushes follow a new 
   expect(await office.pushes()).toMatchObject(
     Array(3).fill({ status: 'held', reason: 'column_gone', column: 'Pages' }),
   );
-  await t.advance(3 * DAY);
+  await t.wait(3 * DAY);
   expect(mail()).toMatchObject([{ subject: 'Your pushes to Google Sheets are on hold' }]);
 
   await expect(office.saveRule(rule, ruleId)).rejects.toMatchObject({ code: 'column_gone' });
@@ -128,9 +127,9 @@ test('a push is held for 30 days, and then fails', async () => {
   await office.setUp('asana');
   t.tools.asana.revokeGrants();
   await office.receive();
-  await t.advance(29 * DAY);
+  await t.wait(29 * DAY);
   expect(await onlyPush()).toMatchObject({ status: 'held' });
-  await t.advance(2 * DAY);
+  await t.wait(2 * DAY);
   expect(await onlyPush()).toMatchObject({ status: 'failed', reason: 'signed_out' });
   expect(mail().filter(({ subject }) => subject.includes('Asana'))).toHaveLength(1);
 });
@@ -140,9 +139,18 @@ test('deleting a rule ends its waiting pushes', async () => {
   t.tools.slack.fail({ fault: 'unavailable' });
   await office.receive();
   await office.call('deletePushRule', { ruleId });
-  await t.advance(MINUTE);
+  await t.wait(MINUTE);
   expect(await onlyPush()).toMatchObject({ status: 'skipped', reason: 'rule_deleted' });
   expect(t.tools.slack.records).toEqual([]);
+});
+
+test('a 503 that follows an upload causes no second file', async () => {
+  await office.setUp('asana', { include: ['pdf'] });
+  t.tools.asana.fail({ step: 'attach', fault: 'unavailable', late: true });
+  await office.receive();
+  await t.wait(2 * MINUTE);
+  expect(await onlyPush()).toMatchObject({ status: 'done' });
+  expect(t.tools.asana.records[0].files).toHaveLength(1);
 });
 
 test("a PDF over the tool's limit stays a link", async () => {
@@ -160,6 +168,7 @@ test('a test is tried once, and says why it failed', async () => {
   const { ruleId } = await office.setUp('slack');
   t.tools.slack.fail({ fault: 'throttled' });
   await office.call('sendTestPush', { ruleId, requestId: 'r1' });
-  await t.advance(HOUR);
+  await t.runJobs();
+  await t.wait(HOUR);
   expect(await onlyPush()).toMatchObject({ status: 'failed', reason: 'throttled', faxId: null });
 });

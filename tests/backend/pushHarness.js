@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { collectArrivals } from '../../functions/src/receiving/collect.js';
 import { faxTiff } from '../support/documents.js';
 import { dashboardOf, KNOWN_SENDER, REFERRAL, serveTools } from '../support/toolRig.js';
 import { createTestBackend } from './harness.js';
@@ -35,7 +36,8 @@ export async function createPushBackend() {
         for (let made = 0; made < count; made += 1) {
           t.standIns.carrier.receive({ to: account.number, from, document, ref: randomUUID() });
         }
-        await t.advance(0);
+        await collectArrivals(t.ctx);
+        await t.runJobs();
       },
     };
   }
@@ -48,5 +50,19 @@ export async function createPushBackend() {
     }
   }
 
-  return { ...t, clearTools, tools: rig.tools, requests: rig.requests, close: rig.close, office };
+  /** `advance` without the other areas' upkeep. */
+  function wait(seconds) {
+    t.standIns.clock.advance(seconds);
+    return t.runJobs();
+  }
+
+  return {
+    ...t,
+    wait,
+    clearTools,
+    tools: rig.tools,
+    requests: rig.requests,
+    close: rig.close,
+    office,
+  };
 }

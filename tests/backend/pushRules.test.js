@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { userRef } from '../../functions/src/core/refs.js';
 import { MINUTE } from '../../functions/src/core/time.js';
 import { KNOWN_SENDER, REFERRAL, SHARED_LINE, STRANGER } from '../support/toolRig.js';
 import { createPushBackend } from './pushHarness.js';
@@ -14,6 +15,7 @@ beforeEach(async () => {
 afterAll(() => t.close());
 
 const sentTo = (tool) => JSON.stringify(t.tools[tool].records);
+const changeUser = (fields) => userRef(t.ctx, office.account.uid).update(fields);
 
 test('a rule takes only its events, categories and numbers', async () => {
   await office.setUp('slack', { categories: ['referral'], numbers: [KNOWN_SENDER] });
@@ -98,22 +100,61 @@ describe.each(['hubspot', 'clio'])('%s contacts', (tool) => {
 });
 
 test('on the HIPAA plan, details and lookups need a stated BAA', async () => {
-  const clinic = await t.office({ plan: 'hipaa' });
-  const connection = await clinic.connect('hubspot');
-  const rule = await clinic.draftRule(connection, { include: ['summary', 'pdf'] });
-  await expect(clinic.saveRule(rule)).rejects.toMatchObject({ code: 'baa_needed' });
+  await changeUser({ plan: 'hipaa' });
+  const connection = await office.connect('hubspot');
+  const rule = await office.draftRule(connection, { include: ['summary', 'pdf'] });
+  await expect(office.saveRule(rule)).rejects.toMatchObject({ code: 'baa_needed' });
 
-  await clinic.call('stateToolBaa', { ...connection, held: true });
-  await clinic.saveRule(rule);
-  await clinic.receive();
+  await office.call('stateToolBaa', { ...connection, held: true });
+  await office.saveRule(rule);
+  await office.receive();
   expect(sentTo('hubspot')).toContain('Okafor');
 
-  await clinic.call('stateToolBaa', { ...connection, held: false });
+  await office.call('stateToolBaa', { ...connection, held: false });
   t.clearTools();
-  await clinic.receive();
+  await office.receive();
   expect(t.tools.hubspot.records).toMatchObject([{ files: [] }]);
   expect(JSON.stringify(t.requests)).not.toMatch(/Okafor|555.?0188/);
-  expect((await clinic.pushes()).at(-1).notes).toEqual(['no_baa', 'no_lookup']);
+  expect((await office.pushes()).at(-1).notes).toEqual(['no_baa', 'no_lookup']);
+});
+
+test('neither joining nor leaving the HIPAA plan lets details out without the statement', async () => {
+  await office.setUp('slack', { include: ['summary'] });
+  for (const plan of ['hipaa', 'free']) {
+    t.tools.slack.fail({ fault: 'unavailable' });
+    await office.receive();
+    await changeUser({ plan });
+    await t.wait(MINUTE);
+  }
+  await changeUser({ baaSignedAt: t.ctx.clock.now() });
+  await office.receive();
+
+  expect(await office.pushes()).toMatchObject(Array(3).fill({ status: 'done', notes: ['no_baa'] }));
+  expect(sentTo('slack')).not.toContain('Okafor');
+});
+
+test('a rule that is narrowed and shares more gives nothing of the faxes that it took before', async () => {
+  const { rule, ruleId } = await office.setUp('asana');
+  for (const fault of ['throttled', 'lostRequest', 'lostReply']) t.tools.asana.fail({ fault });
+  await office.receive({ count: 3 });
+  await office.saveRule({ ...rule, numbers: [STRANGER], include: ['summary', 'pdf'] }, ruleId);
+  await t.wait(2 * MINUTE);
+
+  const results = (await office.pushes()).map(({ status, reason }) => reason ?? status);
+  expect(results.sort()).toEqual(['done', 'rule_changed', 'rule_changed']);
+  expect(t.tools.asana.records).toMatchObject([{ files: [] }]);
+  expect(sentTo('asana')).not.toContain('Okafor');
+});
+
+test("a PDF meant for a rule's new project is not added to a task in its old one", async () => {
+  const { rule, ruleId } = await office.setUp('asana');
+  t.tools.asana.fail({ fault: 'lostReply' });
+  await office.receive();
+  const destination = { ...rule.destination, project: { id: '41', label: 'Referrals' } };
+  await office.saveRule({ ...rule, destination, include: ['pdf'] }, ruleId);
+  await t.wait(2 * MINUTE);
+  expect(await office.pushes()).toMatchObject([{ status: 'done' }]);
+  expect(t.tools.asana.records).toMatchObject([{ place: 'Accounts payable', files: [] }]);
 });
 
 test('a paused rule takes no new fax, and holds the pushes that it had', async () => {
@@ -148,7 +189,7 @@ test('a repeated request makes one rule, and one push by hand', async () => {
 });
 
 test('a time zone that the server does not know costs no push', async () => {
-  await t.ctx.db.collection('users').doc(office.account.uid).update({ timeZone: 'Mars/Olympus' });
+  await changeUser({ timeZone: 'Mars/Olympus' });
   await office.setUp('slack');
   await office.receive();
   expect(sentTo('slack')).toContain('UTC');

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WEBHOOK_URLS } from '../../dev/tools/settings.js';
 import { DAY, MINUTE } from '../../functions/src/core/time.js';
 import integrations from '../../functions/src/integrations/index.js';
@@ -70,6 +70,13 @@ describe('connecting by OAuth', () => {
       'ca.app.clio.com',
       'ca.app.clio.com',
     ]);
+  });
+
+  test("a wrong client secret is called the operator's fault, not the tool's", async () => {
+    const secret = vi.spyOn(t.ctx.settings.tools.asana, 'clientSecret', 'get');
+    secret.mockReturnValue('wrong');
+    onTestFinished(() => secret.mockRestore());
+    await refusedAs(office.connect('asana'), 'tool_not_set_up');
   });
 
   test('a tool without a client id says so', async () => {

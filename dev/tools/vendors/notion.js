@@ -71,16 +71,17 @@ export default {
       '/v1/search',
       reply(({ body }) =>
         paged(
-          DATABASES.map(({ id, name }) => ({ id, title: [{ plain_text: name }] })),
+          DATABASES.filter(exists).map(({ id, name }) => ({ id, title: [{ plain_text: name }] })),
           body.start_cursor,
         ),
       ),
     );
     router.get(
       '/v1/data_sources/:id',
-      reply(() => [
+      reply(({ params }) => [
         200,
         {
+          in_trash: !nameOf(DATABASES.filter(exists), params.id),
           properties: Object.fromEntries(
             PROPERTIES.filter(exists).map((each) => [each.name, each]),
           ),

@@ -5,7 +5,7 @@ import {
   ruleSchema,
   webhookFormSchema,
 } from '@faxwren/domain/integrations/rules.js';
-import { TOOL_IDS, TOOLS } from '@faxwren/domain/integrations/tools.js';
+import { OAUTH_TOOL_IDS, TOOL_IDS, TOOLS } from '@faxwren/domain/integrations/tools.js';
 import { idSchema as id } from '@faxwren/domain/sendingSchemas.js';
 import { availableTools, connectByUrl, finishConnection, startConnection } from './connecting.js';
 import {
@@ -27,7 +27,7 @@ const call = (run, shape = {}) => ({ input: z.object(shape), run });
 const confirmedCall = (run, shape) => ({ ...call(run, shape), access: 'confirmed' });
 
 const urlTool = z.enum(TOOL_IDS.filter((tool) => TOOLS[tool].byUrl));
-const oauthTool = z.enum(TOOL_IDS.filter((tool) => !TOOLS[tool].byUrl));
+const oauthTool = z.enum(OAUTH_TOOL_IDS);
 const region = z.enum(Object.values(TOOLS).flatMap(({ regions = [] }) => regions));
 const token = z.string().min(1).max(4000);
 const destination = destinationSchema.default({});

@@ -7,9 +7,19 @@ export const markerOf = (push) => `fw${push.id.slice(0, 20)}`;
 
 /**
  * A row of the log, which is also the delivery's saved progress. It holds no text from the fax.
- * `trigger` is `rule`, `manual` or `test`.
+ * `trigger` is `rule`, `manual` or `test`. `underHipaa` is as it was when the push was queued.
  */
-export const newPush = ({ id, trigger, rule, connection, fax, event, eventAt, createdAt }) => ({
+export const newPush = ({
+  id,
+  trigger,
+  rule,
+  connection,
+  fax,
+  event,
+  eventAt,
+  createdAt,
+  underHipaa = false,
+}) => ({
   id,
   userId: rule.userId,
   faxId: fax.id,
@@ -21,6 +31,7 @@ export const newPush = ({ id, trigger, rule, connection, fax, event, eventAt, cr
   trigger,
   event,
   eventAt,
+  underHipaa,
   pageCount: fax.pageCount,
   createdAt,
   status: 'queued',

@@ -42,6 +42,7 @@ export function consentUrl(ctx, client, { state, verifier }) {
 function tokenProblem(tool, reply) {
   const { status, body } = reply;
   if (body?.error === 'invalid_grant') return 'signed_out';
+  if (body?.error === 'invalid_client') return 'not_set_up';
   if (CONNECTORS[tool].problemIn?.(reply) === 'signed_out') return 'signed_out';
   if (status === 429) return 'throttled';
   return body?.access_token ? null : 'unavailable';

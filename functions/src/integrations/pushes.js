@@ -1,6 +1,7 @@
 import { SAMPLE_PAGE_COUNT } from '@faxwren/domain/integrations/content.js';
 import {
   isReplayedWithAll,
+  isUnderHipaa,
   PUSH_EVENTS,
   REPLAYABLE_STATUSES,
   ruleTakes,
@@ -10,7 +11,7 @@ import { audit } from '../audit/record.js';
 import { batchesOf, list, read } from '../core/db.js';
 import { derivedId } from '../core/ids.js';
 import { requireUse } from '../core/rateLimit.js';
-import { ownedBy } from '../core/refs.js';
+import { ownedBy, userRef } from '../core/refs.js';
 import { after, DAY, MINUTE } from '../core/time.js';
 import { ownFax } from '../faxes/access.js';
 import { enqueue } from '../jobs/queue.js';
@@ -31,14 +32,15 @@ const BY_HAND = {
 export async function notices(ctx, _tx, { id: eventId, fax, at }) {
   if (fax.resultCode === 'canceled') return [];
   const rules = await list(ownedBy(ctx, 'pushRules', fax.userId));
-  return rules
-    .filter((rule) => ruleTakes(rule, fax))
-    .map(({ id: ruleId, userId, connectionId }) =>
-      deliveryJob(
-        { id: derivedId(eventId, ruleId), userId, faxId: fax.id, ruleId, connectionId },
-        { event: fax.status, eventAt: at },
-      ),
-    );
+  const takers = rules.filter((rule) => !rule.paused && ruleTakes(rule, fax));
+  const user = takers.length > 0 && (await read(userRef(ctx, fax.userId)));
+  if (!user) return [];
+  return takers.map(({ id: ruleId, userId, connectionId }) =>
+    deliveryJob(
+      { id: derivedId(eventId, ruleId), userId, faxId: fax.id, ruleId, connectionId },
+      { event: fax.status, eventAt: at, underHipaa: isUnderHipaa(user) },
+    ),
+  );
 }
 
 /** A repeat of `requestId`, after a timeout say, gives the same push. */
@@ -87,6 +89,7 @@ export const pushFax = (ctx, caller, { faxId, ...input }) =>
       fax,
       event: fax.status,
       eventAt: fax.completedAt ?? fax.createdAt,
+      underHipaa: isUnderHipaa(await read(userRef(ctx, caller.uid), tx)),
     });
   });
 

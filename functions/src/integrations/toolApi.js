@@ -49,7 +49,7 @@ export async function openApi(ctx, connection) {
 const MESSAGES = {
   signed_out: (name) => `${name} didn't accept Faxwren's sign-in. Connect it again.`,
   not_set_up: (name) =>
-    `${name} isn't set up on this server. Ask whoever runs it to add a client ID.`,
+    `${name} isn't set up on this server. Ask whoever runs it to check its client ID and secret.`,
   throttled: (name) => `${name} is asking us to slow down. Try again in a minute.`,
   forbidden: (name) =>
     `${name} didn't allow this. Connect it again, with all the access that it asks for.`,

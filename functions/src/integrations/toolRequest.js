@@ -84,7 +84,7 @@ export async function toolRequest(
   const answer = parseJson(reply.body);
   const problem = problemIn?.({ status, body: answer }) ?? problemByStatus(status);
   if (problem) {
-    // A 503 turns a request away at the door. Any other 5xx can come after the work was done.
+    // A 503 nearly always turns a request away at the door. Other 5xx often follow the work.
     const cutShort =
       problem === 'no_reply' || (problem === 'unavailable' && status >= 500 && status !== 503);
     throw new ToolError(problem, {

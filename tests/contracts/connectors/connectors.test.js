@@ -1,75 +1,104 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { optInsOf } from '@faxwren/domain/integrations/rules.js';
 import { TOOL_IDS, TOOLS } from '@faxwren/domain/integrations/tools.js';
+import { derivedId, newId } from '../../../functions/src/core/ids.js';
 import { HOUR, MINUTE } from '../../../functions/src/core/time.js';
+import { deliveryJob, jobIdOf } from '../../../functions/src/integrations/newPush.js';
+import { enqueue } from '../../../functions/src/jobs/queue.js';
 import { runJob } from '../../../functions/src/jobs/runner.js';
 import { createPushBackend } from '../../backend/pushHarness.js';
-import { HOSTILE } from '../../support/toolRig.js';
+import { HOSTILE, REFERRAL } from '../../support/toolRig.js';
 
-/** `longList` has three entries over two pages, and `removable` is something that the rule needs. */
+/** `longList` has three entries over two pages, and `removable` are things that the rule needs. */
 const CASES = {
   hubspot: { longList: 'assignee' },
   clio: { longList: 'assignee', retryAfter: true },
-  asana: { longList: 'project', retryAfter: true, removable: 'Accounts payable' },
-  notion: { longList: 'database', retryAfter: true, removable: 'Pages' },
-  airtable: { longList: 'base', listed: 2, removable: 'Pages', keepsGrant: true },
-  sheets: { longList: 'spreadsheet', removable: 'Pages' },
-  slack: { longList: 'channel', retryAfter: true, removable: 'billing' },
+  asana: { longList: 'project', retryAfter: true, removable: ['Accounts payable'] },
+  notion: { longList: 'database', retryAfter: true, removable: ['Pages', 'Fax log'] },
+  airtable: { longList: 'base', listed: 2, removable: ['Pages'], keepsGrant: true },
+  sheets: { longList: 'spreadsheet', removable: ['Pages'] },
+  slack: { longList: 'channel', retryAfter: true, removable: ['billing'] },
   teams: { retryAfter: true },
   googleChat: {},
 };
 
-let t;
+let t, office, fax;
+/** By tool: its two rules, and its records of the two faxes that the office received. */
+const setUps = {};
+
+async function receiveAs(name, summary) {
+  t.clearTools();
+  await office.receive({ summary });
+  for (const id of TOOL_IDS) setUps[id][name] = [...t.tools[id].records];
+}
+
 beforeAll(async () => {
   t = await createPushBackend();
+  office = await t.office();
+  for (const id of TOOL_IDS) {
+    setUps[id] = { full: await office.setUp(id, { include: optInsOf(id) }) };
+  }
+  await receiveAs('referral', REFERRAL);
+  [fax] = await office.mine('faxes');
+  await receiveAs('hostile', HOSTILE);
+  for (const id of TOOL_IDS) {
+    const { connectionId, tool, destination } = setUps[id].full.rule;
+    const record = TOOLS[id].records.at(-1);
+    const rule = await office.draftRule({ connectionId, tool }, { destination, record });
+    setUps[id].linkOnly = await office.saveRule(rule);
+  }
 });
+beforeEach(() => t.clearTools());
 afterAll(() => t.close());
 
 describe.each(TOOL_IDS)('%s', (id) => {
   const { kind, byUrl, maxPdfBytes } = TOOLS[id];
-  const { longList, listed = 3, retryAfter, removable, keepsGrant } = CASES[id];
-  let office, tool, full, linkOnly, faxId;
+  const { longList, listed = 3, retryAfter, removable = [], keepsGrant } = CASES[id];
+  let tool, full, linkOnly, referral, hostile;
 
-  const readPush = ({ pushId }) => t.read('pushes', pushId);
-  const ask = ({ ruleId } = linkOnly) =>
-    office.call('pushFax', { ruleId, faxId, requestId: randomUUID() });
+  const readPush = (asked) => t.read('pushes', asked.id);
+  const run = (asked) => runJob(t.ctx, jobIdOf(asked));
+
+  /** Queues the fax's event again, for this one rule. */
+  async function ask({ ruleId } = linkOnly) {
+    const { connectionId } = full;
+    const asked = {
+      id: derivedId(newId()),
+      userId: fax.userId,
+      faxId: fax.id,
+      ruleId,
+      connectionId,
+    };
+    const batch = t.ctx.db.batch();
+    enqueue(t.ctx, batch, deliveryJob(asked, { event: 'received', eventAt: fax.createdAt }));
+    await batch.commit();
+    return asked;
+  }
   async function push(rule) {
     const asked = await ask(rule);
-    await t.runJobs();
+    await run(asked);
     return asked;
   }
   async function expectWrittenOnce(asked) {
-    expect(await readPush(asked)).toMatchObject({ status: 'done' });
+    const logged = await readPush(asked);
+    expect(logged).toMatchObject({ status: 'done' });
     expect(tool.records).toHaveLength(1);
+    return logged;
   }
 
-  beforeAll(async () => {
+  beforeAll(() => {
     tool = t.tools[id];
-    office = await t.office();
-    await office.receive();
-    [{ id: faxId }] = await office.mine('faxes');
-    full = await office.setUp(id, { include: optInsOf(id) });
-    linkOnly = await office.saveRule(
-      await office.draftRule(full.rule, { events: ['failed'], record: TOOLS[id].records.at(-1) }),
-    );
+    ({ full, linkOnly, referral, hostile } = setUps[id]);
   });
-  beforeEach(() => t.clearTools());
 
   test('writes a received fax once, with all that the rule shares', async () => {
-    await office.receive();
-    const [logged] = await office.pushes();
+    const [logged] = await office.mine('pushes', { faxId: fax.id, tool: id });
     expect(logged).toMatchObject({ status: 'done', tries: [{ code: 'done' }] });
     expect(Boolean(logged.recordUrl)).toBe(!byUrl);
 
-    expect(tool.records).toHaveLength(1);
-    const [{ body, files }] = tool.records;
-    for (const text of [
-      `/inbox/${logged.faxId}`,
-      'Lakeside Cardiology',
-      'echocardiogram',
-      'Patient',
-    ]) {
+    expect(referral).toHaveLength(1);
+    const [{ body, files }] = referral;
+    for (const text of [`/inbox/${fax.id}`, 'Lakeside Cardiology', 'echocardiogram', 'Patient']) {
       expect(JSON.stringify(body)).toContain(text);
     }
     expect(files.map(({ size }) => size > 500)).toEqual(maxPdfBytes ? [true] : []);
@@ -78,15 +107,14 @@ describe.each(TOOL_IDS)('%s', (id) => {
   test('writes nothing from the fax by default', async () => {
     await expectWrittenOnce(await push());
     const sent = JSON.stringify(tool.records[0].body);
-    expect(sent).toContain(`/inbox/${faxId}`);
+    expect(sent).toContain(`/inbox/${fax.id}`);
     expect(sent).not.toMatch(/Lakeside|Okafor|referral|555.?0188/i);
     expect(tool.records[0].files).toEqual([]);
   });
 
-  test('hostile text becomes no mention, link, markup or formula', async () => {
-    await office.receive({ summary: HOSTILE });
-    expect(tool.records).toHaveLength(1);
-    const [{ body, shown }] = tool.records;
+  test('hostile text becomes no mention, link, markup or formula', () => {
+    expect(hostile).toHaveLength(1);
+    const [{ body, shown }] = hostile;
     const sent = JSON.stringify(body);
     expect(sent).toContain('evil[.]example');
     expect(sent).not.toMatch(
@@ -100,23 +128,21 @@ describe.each(TOOL_IDS)('%s', (id) => {
   test('waits when throttled', async () => {
     tool.fail({ fault: 'throttled' });
     const asked = await push();
-    await t.advance(retryAfter ? 35 : 20);
+    await t.wait(retryAfter ? 35 : 20);
     expect(await readPush(asked)).toMatchObject({ status: 'retrying', reason: 'throttled' });
-    await t.advance(15);
+    await t.wait(15);
     await expectWrittenOnce(asked);
   });
 
   test('retries while the tool is down', async () => {
-    tool.fail({ fault: 'unavailable', times: 2 });
+    tool.fail({ fault: 'unavailable' });
+    // Where we can look, even a 503 that follows the write must cause no second record.
+    tool.fail({ fault: 'unavailable', late: kind !== 'chat' });
     const asked = await push();
-    await t.advance(10 * MINUTE);
-    await t.advance(20 * MINUTE);
-    await expectWrittenOnce(asked);
-    expect((await readPush(asked)).tries.map(({ code }) => code)).toEqual([
-      'unavailable',
-      'unavailable',
-      'done',
-    ]);
+    await t.wait(10 * MINUTE);
+    await t.wait(20 * MINUTE);
+    const { tries } = await expectWrittenOnce(asked);
+    expect(tries.map(({ code }) => code)).toEqual(['unavailable', 'unavailable', 'done']);
   });
 
   test.each(['lostReply', 'crashed', 'lostRequest'])(
@@ -124,7 +150,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
     async (fault) => {
       tool.fail({ fault });
       const asked = await push(fault === 'crashed' ? full : linkOnly);
-      await t.advance(HOUR);
+      await t.wait(HOUR);
       if (kind !== 'chat') return expectWrittenOnce(asked);
 
       expect(await readPush(asked)).toMatchObject({ status: 'unsure' });
@@ -146,7 +172,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
     else tool.revokeGrants();
     const asked = await push();
     expect(await readPush(asked)).toMatchObject({ status: 'held', reason: 'signed_out' });
-    expect(await office.mine('connections')).toMatchObject([{ status: 'signed_out' }]);
+    expect(await t.read('connections', full.connectionId)).toMatchObject({ status: 'signed_out' });
 
     tool.mend();
     await office.connect(id, full.connectionId);
@@ -154,9 +180,9 @@ describe.each(TOOL_IDS)('%s', (id) => {
     await expectWrittenOnce(asked);
   });
 
-  if (removable) {
-    test(`holds pushes while "${removable}" is deleted`, async () => {
-      tool.remove({ name: removable });
+  for (const name of removable) {
+    test(`holds pushes while "${name}" is deleted`, async () => {
+      tool.remove({ name });
       const asked = await push();
       expect(await readPush(asked)).toMatchObject({
         status: 'held',
@@ -165,7 +191,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
       expect((await t.read('pushRules', linkOnly.ruleId)).problem).not.toBeNull();
 
       tool.mend();
-      await t.advance(HOUR);
+      await t.wait(HOUR);
       await expectWrittenOnce(asked);
       expect((await t.read('pushRules', linkOnly.ruleId)).problem).toBeNull();
     });
@@ -179,10 +205,10 @@ describe.each(TOOL_IDS)('%s', (id) => {
     ])('an attachment that meets %s repeats neither record nor file', async (fault, files) => {
       tool.fail({ step: 'attach', fault });
       const asked = await push(full);
-      await t.advance(HOUR);
-      await expectWrittenOnce(asked);
+      await t.wait(HOUR);
+      const { notes } = await expectWrittenOnce(asked);
       expect(tool.records[0].files).toHaveLength(files);
-      expect((await readPush(asked)).notes.includes('pdf_refused')).toBe(files === 0);
+      expect(notes.includes('pdf_refused')).toBe(files === 0);
     });
   }
 
@@ -197,7 +223,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
       tool.fail({ step: 'token', fault: 'unavailable' });
       const asked = await push();
       expect(await readPush(asked)).toMatchObject({ status: 'retrying' });
-      await t.advance(MINUTE);
+      await t.wait(2 * MINUTE);
       await expectWrittenOnce(asked);
     });
 
@@ -205,7 +231,7 @@ describe.each(TOOL_IDS)('%s', (id) => {
       const asked = await Promise.all(Array.from({ length: 10 }, () => ask()));
       tool.expireTokens();
       const renewalsBefore = tool.countRenewals();
-      await Promise.all((await office.mine('jobs')).map((job) => runJob(t.ctx, job.id)));
+      await Promise.all(asked.map(run));
 
       expect(tool.countRenewals() - renewalsBefore).toBe(1);
       expect((await Promise.all(asked.map(readPush))).map(({ status }) => status)).toEqual(
@@ -220,8 +246,8 @@ describe.each(TOOL_IDS)('%s', (id) => {
     const grantsBefore = tool.countGrants?.();
     expect(await office.call('disconnectTool', full)).toEqual({ revoked });
     if (revoked) expect(tool.countGrants()).toBe(grantsBefore - 1);
-    for (const collection of ['connections', 'toolGrants', 'pushRules']) {
-      expect(await office.mine(collection)).toEqual([]);
-    }
+    expect(await t.read('connections', full.connectionId)).toBeNull();
+    expect(await t.read('toolGrants', full.connectionId)).toBeNull();
+    expect(await office.mine('pushRules', { tool: id })).toEqual([]);
   });
 });

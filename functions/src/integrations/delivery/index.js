@@ -1,5 +1,5 @@
 import { pushContent, sampleContent } from '@faxwren/domain/integrations/content.js';
-import { maySeeDetails, placeOf } from '@faxwren/domain/integrations/rules.js';
+import { maySeeDetails, placeOf, ruleTakes } from '@faxwren/domain/integrations/rules.js';
 import { read } from '../../core/db.js';
 import { faxRef, userRef } from '../../core/refs.js';
 import { MINUTE, secondsBetween } from '../../core/time.js';
@@ -16,7 +16,7 @@ const triageRef = (ctx, faxId) => ctx.db.collection('aiResults').doc(faxId);
 
 /** Everything about one delivery, as it stands now. An event's push enters the log when it's saved. */
 async function loadDelivery(ctx, job) {
-  const { pushId, ruleId, connectionId, event, eventAt } = job.data;
+  const { pushId, ruleId, connectionId, event, eventAt, underHipaa } = job.data;
   const [saved, rule, connection, user, fax, triage] = await Promise.all([
     read(pushRef(ctx, pushId)),
     read(ruleRef(ctx, ruleId)),
@@ -37,6 +37,7 @@ async function loadDelivery(ctx, job) {
       fax,
       event,
       eventAt,
+      underHipaa,
       createdAt: job.createdAt,
     });
   return { job, push, isLogged: Boolean(saved), hasRule, rule, connection, user, fax, triage };
@@ -60,7 +61,8 @@ async function waitForSummary(ctx, { job }) {
 
 /** Why this push must carry only a link, although its rule asks for more. */
 function reasonToWithhold(delivery, summary) {
-  if (!maySeeDetails(delivery.user, delivery.connection)) return 'no_baa';
+  const { push, user, connection } = delivery;
+  if (push.underHipaa ? !connection.baaStatedAt : !maySeeDetails(user, connection)) return 'no_baa';
   // The fax may not be of the rule's kind. A bare link neither loses it nor shows it to the wrong people.
   return filtersByCategory(delivery) && !summary ? 'no_category' : null;
 }
@@ -88,11 +90,17 @@ function plan(ctx, delivery) {
   };
 }
 
-const isOtherCategory = (delivery) =>
-  filtersByCategory(delivery) &&
-  delivery.push.stage === 'new' &&
-  delivery.triage?.status === 'done' &&
-  !delivery.rule.categories.includes(delivery.triage.category);
+/** A rule's destination and opt-ins are meant only for the faxes that it takes now. */
+function reasonNotTaken(delivery) {
+  const { push, rule, fax, triage } = delivery;
+  if (push.trigger !== 'rule') return null;
+  if (!ruleTakes(rule, { ...fax, status: push.event })) return 'rule_changed';
+  const isOtherCategory =
+    filtersByCategory(delivery) &&
+    triage?.status === 'done' &&
+    !rule.categories.includes(triage.category);
+  return isOtherCategory ? 'other_category' : null;
+}
 
 export async function deliverPush(ctx, job) {
   const delivery = await loadDelivery(ctx, job);
@@ -100,8 +108,9 @@ export async function deliverPush(ctx, job) {
   const { push, rule, connection } = delivery;
   if (!delivery.hasRule) return end(ctx, delivery, 'skipped', 'rule_deleted');
   if (awaitsSummary(ctx, delivery)) return waitForSummary(ctx, delivery);
-  if (isOtherCategory(delivery))
-    return delivery.isLogged && end(ctx, delivery, 'skipped', 'other_category');
+  const notTaken = reasonNotTaken(delivery);
+  if (notTaken && push.stage === 'new')
+    return delivery.isLogged && end(ctx, delivery, 'skipped', notTaken);
 
   if (push.trigger === 'rule') {
     if (rule.paused) return hold(ctx, delivery, { code: 'paused' });
@@ -112,7 +121,7 @@ export async function deliverPush(ctx, job) {
 
   if (push.stage === 'new') push.place = placeOf(rule, connection);
   try {
-    const skipped = await writeToTool(ctx, { ...delivery, ...plan(ctx, delivery) });
+    const skipped = await writeToTool(ctx, { ...delivery, ...plan(ctx, delivery), notTaken });
     await (skipped ? end(ctx, delivery, 'skipped', skipped) : succeed(ctx, delivery));
   } catch (error) {
     await fail(ctx, delivery, asToolError(error));

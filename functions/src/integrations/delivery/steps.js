@@ -31,14 +31,18 @@ function saveProgress(ctx, { job, push }, changes, auditAction) {
   });
 }
 
-/** Saves "this may have happened" first, and takes that back only when the tool clearly said no. */
-async function actOnce(ctx, delivery, { from, during }, act) {
+/**
+ * Saves "this may have happened" first, and takes that back only when the tool clearly said no.
+ * Even a 503 can follow the work, so where we can look for it, that is no clear no.
+ */
+async function actOnce(ctx, delivery, { from, during, canLook }, act) {
   await saveProgress(ctx, delivery, { stage: during });
   try {
     return await act();
   } catch (error) {
+    const { unsure, code } = asToolError(error);
     Object.assign(delivery.push, {
-      stage: asToolError(error).unsure ? during : from,
+      stage: unsure || (canLook && code === 'unavailable') ? during : from,
       stageAt: ctx.clock.now(),
     });
     throw error;
@@ -77,7 +81,8 @@ async function findEarlierWrite({ connector, api, push, rule, content }) {
 
 /** Gives the record, or `{skipped}` with the reason. */
 async function writeRecord(ctx, delivery) {
-  const { connector, api, push, rule, fax } = delivery;
+  const { connector, api, push, rule, fax, withPdf, notTaken } = delivery;
+  if (notTaken) return { skipped: notTaken };
   const { contactId = null, unmatched } = await matchContact(delivery);
   if (unmatched && fax && rule.unmatched === 'skip') return { skipped: unmatched };
 
@@ -88,14 +93,14 @@ async function writeRecord(ctx, delivery) {
     contactId,
     destination: rule.destination,
     mapping: rule.columns,
+    withPdf,
     ruleVersion: rule.version,
     writtenAt: ctx.clock.now(),
   };
   Object.assign(push, { record, target, notes: [...delivery.notes, unmatched].filter(Boolean) });
   try {
-    return await actOnce(ctx, delivery, { from: 'new', during: 'writing' }, () =>
-      connector.write(api, target, content),
-    );
+    const stages = { from: 'new', during: 'writing', canLook: Boolean(connector.find) };
+    return await actOnce(ctx, delivery, stages, () => connector.write(api, target, content));
   } catch (error) {
     const canBeSettled = connector.find || connector.repeatable;
     throw error.unsure && !canBeSettled ? new ToolError('unknowable') : error;
@@ -121,9 +126,8 @@ async function attachPdf(ctx, delivery) {
       if (!connector.hasPdf) return 'pdf_unsure';
       if (await connector.hasPdf(api, push.target, pdf)) return null;
     }
-    return await actOnce(ctx, delivery, { from: 'written', during: 'attaching' }, () =>
-      connector.attach(api, push.target, pdf),
-    );
+    const stages = { from: 'written', during: 'attaching', canLook: Boolean(connector.hasPdf) };
+    return await actOnce(ctx, delivery, stages, () => connector.attach(api, push.target, pdf));
   } catch (error) {
     if (['retry', 'reconnect'].includes(remedyFor(asToolError(error)))) throw error;
     return PDF_NOTES[error.code] ?? 'pdf_refused';
@@ -150,7 +154,9 @@ export async function writeToTool(ctx, planned) {
     await saveProgress(ctx, delivery, written, 'push.written');
   }
 
-  const note = delivery.withPdf && (await attachPdf(ctx, delivery));
+  // The record may lie where an earlier version of the rule shared less.
+  const mayAttach = delivery.withPdf && push.target.withPdf && !delivery.notTaken;
+  const note = mayAttach && (await attachPdf(ctx, delivery));
   if (note) push.notes.push(note);
   return null;
 }

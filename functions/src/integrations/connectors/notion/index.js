@@ -1,5 +1,6 @@
 import { cutText } from '@faxwren/domain/integrations/inertText.js';
 import { z } from 'zod';
+import { ToolError } from '../../toolError.js';
 import { allPages, path, pdfPart } from '../shared.js';
 
 const API = 'https://api.notion.com/v1';
@@ -28,6 +29,7 @@ const dataSource = identified.extend({
   title: z.array(z.object({ plain_text: z.string() })).default([]),
 });
 const schema = z.object({
+  in_trash: z.boolean().optional(),
   properties: z.record(z.string(), identified.extend({ name: z.string(), type: z.string() })),
 });
 const botUser = z.object({
@@ -82,8 +84,10 @@ export default {
   },
 
   async columns(api, destination) {
-    const { properties } = await api.request({ url: sourceUrl(destination), expect: schema });
-    return Object.values(properties).map(({ id, name, type }) => ({
+    const source = await api.request({ url: sourceUrl(destination), expect: schema });
+    // A deleted database can still be read, from the trash.
+    if (source.in_trash) throw new ToolError('destination_gone');
+    return Object.values(source.properties).map(({ id, name, type }) => ({
       id,
       label: name,
       type: PROPERTIES[type]?.type ?? 'other',
