@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OAUTH_TOOL_IDS } from '@faxwren/domain/integrations/tools.js';
 
 const text = z.string();
 const address = (scheme) =>
@@ -29,7 +30,10 @@ function json(schema) {
 const peppers = z
   .object({ current: text, keys: z.record(text, z.base64().min(44, 'must be 32 bytes or more')) })
   .refine(({ current, keys }) => current in keys, 'must hold the key that "current" names');
-const toolClients = z.record(text, z.object({ clientId: text, clientSecret: text }));
+const toolClients = z.partialRecord(
+  z.enum(OAUTH_TOOL_IDS),
+  z.object({ clientId: text, clientSecret: text }),
+);
 const modelServer = z.union(
   [z.strictObject({}), z.object({ url: address('https'), model: text, apiKey: text.optional() })],
   'must be {}, or have an https "url" and a "model"',

@@ -50,6 +50,11 @@ test.for([
   ['HYLAFAX_URL', 'fax.test:4559', 'HYLAFAX_URL: must start with tls://'],
   ['SHARED_NUMBER', '202-555-0100', 'SHARED_NUMBER: must look like +12025550100'],
   ['APNS_PRIVATE_KEY', 'hunter2', 'APNS_PRIVATE_KEY: must be a PEM private key'],
+  [
+    'TOOL_CLIENTS',
+    '{"googleSheets":{"clientId":"a","clientSecret":"hunter2"}}',
+    expect.stringMatching(/^TOOL_CLIENTS(?!.*hunter2).*googleSheets/),
+  ],
   ['PEPPERS', '{"hunter2', 'PEPPERS: must be JSON'],
   [
     'PEPPERS',

@@ -24,7 +24,9 @@ const FAILURES = [
   [/Blacklisted|Client does not support|^REJECT/, 'rejected'],
 ];
 
-function failureCode({ notice, dials }) {
+function failureCode({ notice, dials, pagesSent }) {
+  // Whatever the text says, a call that got a page through must not be dialled again.
+  if (pagesSent > 0) return 'interrupted';
   const [, code] = FAILURES.find(([text]) => text.test(notice)) ?? [];
   // A job that ran out of time in the queue never dialled, so it is safe to try again.
   return code ?? (dials === 0 && /Kill time/.test(notice) ? 'carrier_unavailable' : 'interrupted');

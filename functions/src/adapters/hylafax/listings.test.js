@@ -22,7 +22,10 @@ test.for([
   ['F|0|1|No receiver protocol (T.30 T1 timeout)', 'not_fax'],
   ['F|0|1|No local dialtone; too many attempts to dial', 'carrier_unavailable'],
   ['F|0|0|Kill time expired', 'carrier_unavailable'],
+  ['F|0|1|Kill time expired', 'interrupted'],
   ['F|1|1|Kill time expired', 'interrupted'],
+  ['F|2|1|No answer from remote', 'interrupted'],
+  ['F|2|1|No receiver protocol (T.30 T1 timeout)', 'interrupted'],
   ['F|1|1|No response to PPS repeated 3 times.; too many attempts to dial', 'interrupted'],
   ['F|0|0|Send program terminated abnormally with exit status 0xb', 'interrupted'],
   ['F|0|0|Document is not valid TIFF (unspecified format error)\n', 'bad_document'],
@@ -35,7 +38,7 @@ test.for([
 test('whatever a failed job says, it has one of our codes and is not delivered', () => {
   const failures = RESULT_CODES.filter((code) => code !== 'delivered');
   fc.assert(
-    fc.property(fc.string(), (notice) => failures.includes(status(`F|2|1|${notice}`).code)),
+    fc.property(fc.string(), (notice) => failures.includes(status(`F|0|1|${notice}`).code)),
     { seed: 1 },
   );
 });
