@@ -1,4 +1,4 @@
-import { grayscale } from 'pdf-lib';
+import { degrees, grayscale } from 'pdf-lib';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { photo } from '../../support/documents.js';
@@ -60,6 +60,38 @@ test('a pale shape with nothing on it keeps its outline', async () => {
   expect(ink.width).toBeGreaterThan(195);
   expect(ink.count).toBeGreaterThan(2 * (ink.width + ink.height));
   expect(ink.count).toBeLessThan(0.1 * ink.width * ink.height);
+});
+
+test('dim text on a dark fill shows as fully as white text', async () => {
+  async function whiteDots(color) {
+    const bytes = await onePage(({ page, font }) => {
+      page.drawRectangle({ x: 0, y: 300, width: 612, height: 200, color: grayscale(0.1) });
+      page.drawText('Pay on or by 1 May', { x: 200, y: 400, font, size: 11, color });
+    });
+    return (
+      1 - inkIn(await renderedDots(bytes), { left: 0.3, right: 0.6, top: 0.45, bottom: 0.55 }).share
+    );
+  }
+  expect((await whiteDots(grayscale(0.35))) / (await whiteDots(grayscale(1)))).toBeCloseTo(1, 2);
+});
+
+test('bold strokes stay solid, wherever their edges fall', async () => {
+  const bytes = await onePage(({ page }) => {
+    for (let x = 40; x < 570; x += 8.03)
+      page.drawRectangle({
+        x,
+        y: 300,
+        width: 3.6,
+        height: 200,
+        rotate: degrees(0.01),
+        color: grayscale(0),
+      });
+  });
+  const { data, width, height } = await renderedDots(bytes);
+  const row = data.toString('latin1', (height >> 1) * width, ((height >> 1) + 1) * width);
+  const strokes = row.split('\xff').filter(Boolean);
+  expect(strokes).toHaveLength(67);
+  expect(Math.min(...strokes.map(({ length }) => length))).toBeGreaterThanOrEqual(9);
 });
 
 test('a photograph keeps its tones', async () => {

@@ -72,6 +72,7 @@ function describe(tiles, grown, reachedFrom) {
     isRowOurs(tile + across);
 
   const darkMarks = countOf(body, (tile) => tiles.hasInk(tile));
+  const innerDarkMarks = countOf(body, (tile) => tiles.hasInk(tile) && isInside(tile));
   const hasClearEdge =
     countOf(grown.rim, (it) => brightest[it] > tone + LIGHTER) > 0.7 * grown.rim.length;
   const rimMarks = countOf(grown.rim, (tile) => tiles.darkest(tile) < 0.75 * tone);
@@ -85,8 +86,8 @@ function describe(tiles, grown, reachedFrom) {
     isBare: grown.isSunken && hasClearEdge && darkMarks + rimMarks < grown.rim.length / 10,
     inkShare: darkMarks / body.length,
     bounds: boundsOf(body, across),
-    hasDarkText: darkMarks > body.length / 2 || body.some((it) => isInside(it) && tiles.hasInk(it)),
-    hasLightText: lightMarks.length >= Math.max(MIN_TILES, darkMarks + 1),
+    hasDarkText: darkMarks > body.length / 2 || innerDarkMarks > 0,
+    hasLightText: lightMarks.length >= Math.max(MIN_TILES, innerDarkMarks + 1),
   };
 }
 
@@ -97,6 +98,7 @@ function describe(tiles, grown, reachedFrom) {
  * - `lightMarks`, the lit tiles that are not on its edge
  * - `isFlat`, when it is free of noise, and `isSunken`, when nearly all around it is lighter
  * - `isBare`, when nothing darker is on it or around it
+ * - `inkShare`, the part of its body that has darker marks
  * - `hasDarkText`, and `hasLightText` when most of what is written on it is light
  */
 export function findPanels(tiles, inPhotograph) {
@@ -106,7 +108,10 @@ export function findPanels(tiles, inPhotograph) {
   for (let seed = 0; seed < tiles.count; seed++) {
     if (tiles.brightest[seed] >= NEARLY_WHITE || taken[seed]) continue;
     const grown = grow(tiles, seed, taken, reachedFrom);
-    if (grown.body.length >= MIN_TILES) panels.push(describe(tiles, grown, reachedFrom));
+    if (grown.body.length < MIN_TILES) continue;
+    if (grown.body.some((tile) => tiles.isMostlyGround(tile))) {
+      panels.push(describe(tiles, grown, reachedFrom));
+    }
   }
   return panels;
 }

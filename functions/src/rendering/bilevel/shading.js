@@ -14,11 +14,12 @@ const OUTLINE_DOTS = 2;
 const MARK_CONTRAST = 40;
 
 /** The stroke of a large letter or a marker pen, as against a box or a bar. */
-function isThickStroke({ body, rim, bounds, tone }) {
+function isThickStroke({ body, rim, lit, bounds, tone }) {
   const [width, height] = [bounds.right - bounds.left + 1, bounds.bottom - bounds.top + 1];
   const isBox = body.length > 0.9 * width * height && height < 2 * width;
   const isBoldSpot = tone < BOLD && width <= 12;
-  return (!isBox || isBoldSpot) && body.length < 2 * rim.length;
+  const isPartOfMore = width <= 6 && lit.length > 2 * rim.length;
+  return (!isBox || isBoldSpot || isPartOfMore) && body.length < 2 * rim.length;
 }
 
 /** Surely a fill, and not a chance patch in a noisy image. */
@@ -77,7 +78,7 @@ function outline(bitmap, tiles, { lit, tone, hasDarkText }) {
 }
 
 /** Dark marks would vanish in a blackened fill, so they turn white. */
-function reverseDarkText(bitmap, tiles, { body }) {
+function whitenDarkText(bitmap, tiles, { body }) {
   const { data } = tiles.canvas;
   for (const tile of body) {
     paintWhere(bitmap, tiles, tile, true, () => true);
@@ -85,6 +86,20 @@ function reverseDarkText(bitmap, tiles, { body }) {
     const middle = tiles.brightest[tile] - tiles.contrast(tile) / 2;
     paintWhere(bitmap, tiles, tile, false, (at) => data[at] < middle);
   }
+}
+
+/** Dim text on a dark fill is itself darker than the threshold. */
+function whitenLightText(bitmap, tiles, { lightMarks, tone }) {
+  const { data } = tiles.canvas;
+  for (const tile of lightMarks) {
+    const middle = (tiles.brightest[tile] + tone) / 2;
+    paintWhere(bitmap, tiles, tile, false, (at) => data[at] > middle);
+  }
+}
+
+function reverseText(bitmap, tiles, panel) {
+  if (panel.hasDarkText) whitenDarkText(bitmap, tiles, panel);
+  whitenLightText(bitmap, tiles, panel);
 }
 
 /** Makes each fill all white or all black, whichever keeps what is written on it readable. */
@@ -103,7 +118,7 @@ export function separateInk(tiles, { imageContrasts, inPhotograph, isEvened }) {
 
   for (const panel of panels.filter((it) => isDistinct(it) || !imageContrasts[it.body[0]])) {
     if (whitened.has(panel)) outline(bitmap, tiles, panel);
-    else if (panel.hasDarkText) reverseDarkText(bitmap, tiles, panel);
+    else reverseText(bitmap, tiles, panel);
   }
   return bitmap;
 }

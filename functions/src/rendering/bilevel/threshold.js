@@ -11,6 +11,9 @@ const LOW_BITS = 0x7f7f7f7f;
 /** A bit for each of four bytes whose top bit is clear, the first byte's highest. */
 const topClear = (quad) => Math.imul((~quad & TOP_BITS) >>> 7, 0x80402010) >>> 28;
 
+const topClearOfEight = (left, right) =>
+  Math.imul(((~left & TOP_BITS) >>> 3) | ((~right & TOP_BITS) >>> 7), 0x08040201) >>> 24;
+
 /** Compares four dots with `limit` at once, to seven bits. */
 const below = (quad, limit) =>
   topClear((((quad >>> 1) | TOP_BITS) - Math.imul(limit >> 1, 0x01010101)) | 0);
@@ -67,10 +70,11 @@ function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, imageContrasts
     // Most words hold only pure black and pure white: bytes in which all bits are alike.
     let bits = 0;
     let greys = 0;
-    for (let at = first; at < first + 8 && greys === 0; at++) {
-      const quad = quads[at];
-      bits = (bits << 4) | topClear(quad);
-      greys = (quad ^ (quad >> 1)) & LOW_BITS;
+    for (let at = first; at < first + 8; at += 2) {
+      const left = quads[at];
+      const right = quads[at + 1];
+      bits = (bits << 8) | topClearOfEight(left, right);
+      greys |= ((left ^ (left >> 1)) | (right ^ (right >> 1))) & LOW_BITS;
     }
     const firstTile = ((y >> 3) * wordsPerRow + column) << 2;
     words[word] =

@@ -4,6 +4,7 @@ export const TILE = 8;
 export const FOUR_WHITE_DOTS = -1;
 
 const UNMEASURED = -1;
+const INK_CONTRAST = 24;
 
 /** A canvas seen as squares of 8 by 8 dots, each with its brightest and its darkest tone. */
 export class Tiles {
@@ -13,12 +14,7 @@ export class Tiles {
     this.down = canvas.rows / TILE;
     this.count = this.across * this.down;
     this.darkTones = new Int16Array(this.count).fill(UNMEASURED);
-    this.brightest = new Uint8Array(this.count);
-    for (let row = 0, tile = 0; row < this.down; row++) {
-      for (let left = 0; left < canvas.stride; left += TILE) {
-        this.brightest[tile++] = brightestFrom(canvas, row * TILE * canvas.stride + left);
-      }
-    }
+    this.brightest = measureBrightest(canvas);
   }
 
   left(tile) {
@@ -59,9 +55,20 @@ export class Tiles {
     return this.brightest[tile] - this.darkest(tile);
   }
 
+  /** False inside a bold stroke, where the brightest tone is only the stroke's soft edge. */
+  isMostlyGround(tile) {
+    const { data, stride } = this.canvas;
+    const middle = this.brightest[tile] - Math.max(INK_CONTRAST, this.contrast(tile) >> 1);
+    let count = 0;
+    for (let y = 0, row = this.start(tile); y < TILE; y++, row += stride) {
+      for (let at = row; at < row + TILE; at++) if (data[at] >= middle) count++;
+    }
+    return 2 * count > TILE * TILE;
+  }
+
   /** Whether something in the tile is clearly darker than its ground. */
   hasInk(tile) {
-    return this.contrast(tile) > Math.max(24, this.brightest[tile] >> 2);
+    return this.contrast(tile) > Math.max(INK_CONTRAST, this.brightest[tile] >> 2);
   }
 
   /** The tile to the left, right, top or bottom (`side` 0 to 3); at the page's edge, itself. */
@@ -117,6 +124,17 @@ function brightestFrom(canvas, start) {
     for (let x = 0; x < TILE; x++) tone = brighter(tone, data[at + x]);
   }
   return tone;
+}
+
+function measureBrightest(canvas) {
+  const { data, stride } = canvas;
+  const tones = new Uint8Array(data.length / (TILE * TILE));
+  for (let row = 0, tile = 0; row < data.length; row += TILE * stride) {
+    for (let start = row; start < row + stride; start += TILE) {
+      tones[tile++] = data[start] === WHITE ? WHITE : brightestFrom(canvas, start);
+    }
+  }
+  return tones;
 }
 
 function darkestFrom(canvas, start) {
