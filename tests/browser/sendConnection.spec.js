@@ -24,6 +24,8 @@ test('a draft survives being offline and a restart', async ({
   allowConsoleError,
 }) => {
   allowConsoleError(/ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore/);
+  // When its channel drops, Firestore probes the network with this image, which tests can't reach.
+  allowConsoleError(/cleardot\.gif/);
   await signIn({ plan: 'free', creditsCents: 500 });
   await openSend(page);
   await addFiles(page, { 'Offer.pdf': await textPdf() });

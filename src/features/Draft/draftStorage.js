@@ -18,6 +18,8 @@ const draftSchema = z.object({
 
 const keyOf = (uid) => `draft.${uid}`;
 
+export const isDraftKey = (key) => key.startsWith(keyOf(''));
+
 export const saveDraft = ({ privateStorage }, uid, draft) =>
   privateStorage.setItem(keyOf(uid), JSON.stringify(draft));
 

@@ -13,6 +13,7 @@ export {
   recipientTyped,
   refusalsSeen,
 } from './draftSlice';
+export { isDraftKey } from './draftStorage';
 export { discardDraft, startDraftFrom } from './lifecycleThunks';
 export * from './selectors';
 export { planOf, requestRendering, sendDraft } from './sendThunks';

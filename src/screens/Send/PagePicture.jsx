@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Image, View } from 'react-native';
-import { Icon, Spinner } from '../../components';
+import { Icon } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePagePictureQuery } from '../../services/Send/picturesApi';
 
@@ -17,14 +17,14 @@ function usePicture({ source, pageIndex, corners }, { isLarge = false, skip = fa
     if (isError && isOnline && !wasOnline.current) refetch();
     wasOnline.current = isOnline;
   }, [isError, isOnline, refetch]);
-  return { uri: currentData, isError };
+  return currentData;
 }
 
 /** A draft page as the user has turned and cropped it, fitted to a box of this `aspect`. */
 export function PagePicture({ page, aspect = LETTER_ASPECT, isLarge = false, className = '' }) {
   const thumbnail = usePicture(page);
   const large = usePicture(page, { isLarge, skip: !isLarge });
-  const uri = large.uri ?? thumbnail.uri;
+  const uri = large ?? thumbnail;
   const stretch = page.rotation % 180 ? aspect : 1;
 
   return (
@@ -45,9 +45,9 @@ export function PagePicture({ page, aspect = LETTER_ASPECT, isLarge = false, cla
             transform: [{ rotate: `${page.rotation}deg` }],
           }}
         />
-      ) : null}
-      {!uri && thumbnail.isError && <Icon name="document-outline" tone="outline" />}
-      {!uri && !thumbnail.isError && <Spinner tone="outline" />}
+      ) : (
+        <Icon name="document-text-outline" tone="outline" />
+      )}
     </View>
   );
 }

@@ -30,24 +30,28 @@ function Pages({ bytes, rotation, initialPage, onFailure }) {
       onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >
       {uri && area && (
-        <Pdf
-          source={{ uri }}
-          page={initialPage}
-          fitPolicy={FIT_WIDTH}
-          scale={zoom.asked}
-          maxScale={MAX_ZOOM}
-          trustAllCerts={false}
-          onLoadComplete={(pageCount) => setPosition({ page: initialPage, pageCount })}
-          onPageChanged={(page, pageCount) => setPosition({ page, pageCount })}
-          onScaleChanged={(shown) => setZoom(({ asked }) => ({ asked, shown }))}
-          onError={onFailure}
+        // Pdf gives its style to two nested views, so a turn of its own would count twice.
+        <View
           style={{
             width: isSideways ? area.height : area.width,
             height: isSideways ? area.width : area.height,
             transform: [{ rotate: `${rotation}deg` }],
-            backgroundColor: 'transparent',
           }}
-        />
+        >
+          <Pdf
+            source={{ uri }}
+            page={initialPage}
+            fitPolicy={FIT_WIDTH}
+            scale={zoom.asked}
+            maxScale={MAX_ZOOM}
+            trustAllCerts={false}
+            onLoadComplete={(pageCount) => setPosition({ page: initialPage, pageCount })}
+            onPageChanged={(page, pageCount) => setPosition({ page, pageCount })}
+            onScaleChanged={(shown) => setZoom(({ asked }) => ({ asked, shown }))}
+            onError={onFailure}
+            style={{ flex: 1, backgroundColor: 'transparent' }}
+          />
+        </View>
       )}
       {position && (
         <ViewerControls

@@ -185,7 +185,13 @@ describe('PdfViewer', () => {
     fireEvent(view(), 'loadComplete', 4);
     expect(screen.getByText('2 of 4')).toBeOnTheScreen();
     fireEvent.press(screen.getByLabelText('Zoom in'));
-    expect(view().props).toMatchObject({ scale: 1.5, style: { width: 500, height: 300 } });
+    expect(view().props.scale).toBe(1.5);
+    expect(view().props.style.transform).toBeUndefined();
+    expect(view().parent.props.style).toEqual({
+      width: 500,
+      height: 300,
+      transform: [{ rotate: '90deg' }],
+    });
 
     const copy = new File(view().props.source.uri);
     expect(copy.exists).toBe(true);

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { AddTile, PageTile } from './PageTile';
 
 const ADD_TILE = { id: 'add' };
 const ROOMY_WINDOW = 600;
+const FIRST_SCREEN_TILES = 15;
 
 export function PageGrid({ pages, onEnlarge, onDelete, onAdd }) {
   const { t } = useTranslation('send');
@@ -17,7 +18,9 @@ export function PageGrid({ pages, onEnlarge, onDelete, onAdd }) {
   const column = useColumn();
   const isRoomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const scrollRef = useAnimatedRef();
-  const tiles = useMemo(() => [...pages, ADD_TILE], [pages]);
+  // The first screen of a long fax shows at once, and the rest follows in the background.
+  const mostTiles = useDeferredValue(Infinity, FIRST_SCREEN_TILES);
+  const tiles = useMemo(() => [...pages, ADD_TILE].slice(0, mostTiles), [pages, mostTiles]);
   const coverCount = pages[0].isCover ? 1 : 0;
 
   // In a browser, letting go of a dragged page also clicks it.
