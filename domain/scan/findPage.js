@@ -1,61 +1,88 @@
-import { findCandidates } from './detection/candidates.js';
+import { QUICK, THOROUGH, findCandidates } from './detection/candidates.js';
 import { refineOutline } from './detection/refine.js';
-import { BASE_SCORE, WEIGHTS } from './detection/weights.js';
-import { distance, overlap, sidesOf, toFractions } from './geometry.js';
+import { oddsOf } from './detection/weights.js';
+import { areaOf, distance, partWithin, regionAround, sidesOf, toFractions } from './geometry.js';
 
 /** The long side, in pixels, of the copy to give `glimpsePage`. */
 export const PREVIEW_SIDE = 160;
 /** The long side, in pixels, of the copy to give `findPage`. */
 export const PHOTO_SIDE = 640;
 
-const SAME_OUTLINE = 0.93;
-const CONFIDENT = 0.8;
-const RIVALS = 12;
+const CONFIDENT = 0.85;
+const LEAST_KEPT = 0.96;
+const LEAST_FILLED = 0.85;
+// A rectangle with nothing on it is more often a mat or a lid than a page.
+const LEAST_PRINTED = 0.2;
+const RIVALS = 24;
+const WHOLE_PHOTO_WORTH = 0.03;
+// As shares of the photo's long side.
+const CLOSER = { padding: 0.06, largest: 0.68 };
+const PORTRAIT_BIAS = 0.35;
 const NO_PAGE = Object.freeze({ corners: null, confident: false });
 
 /**
  * Finds the page in RGBA pixels. `corners` are the best guess, as fractions of the photo clockwise
- * from the top left, or null. Nothing should be cropped to them unasked unless `confident`.
+ * from the top left, or null. Nothing should be cropped to them unasked unless it is `confident`.
  */
 export function findPage(photo) {
-  const page = likeliestPage(photo);
-  return page ? describe({ ...page, quad: refineOutline(page.quad, photo) }, photo) : NO_PAGE;
+  const ranked = rank(findCandidates(photo, THOROUGH));
+  if (ranked.length === 0) return NO_PAGE;
+  const quad = refineOutline(ranked[0].quad, photo);
+  if (isSureOf(quad, ranked)) return { corners: cornersOf(quad, photo), confident: true };
+
+  const guess = bestGuess([...ranked, ...lookCloser(photo, bestGuess(ranked))]);
+  const refined = guess === ranked[0].quad ? quad : refineOutline(guess, photo);
+  return { corners: cornersOf(refined, photo), confident: false };
 }
 
 /** The same for a preview frame: quicker, and right only to a pixel or two. */
 export function glimpsePage(frame) {
-  const page = likeliestPage(frame);
-  return page ? describe(page, frame) : NO_PAGE;
-}
-
-/** How much likelier it is that an outline with these cues is the page than that none is. */
-function oddsOf(cues) {
-  let score = BASE_SCORE;
-  for (const name in WEIGHTS) score += WEIGHTS[name] * cues[name];
-  return Math.exp(score);
-}
-
-function likeliestPage(photo) {
-  const ranked = findCandidates(photo)
-    .map(({ quad, cues }) => ({ quad, odds: oddsOf(cues) }))
-    .sort((a, b) => b.odds - a.odds);
-  if (ranked.length === 0) return null;
+  const ranked = rank(findCandidates(frame, QUICK));
+  if (ranked.length === 0) return NO_PAGE;
   const { quad } = ranked[0];
-  const agreeing = ranked
-    .slice(0, RIVALS)
-    .filter((rival) => overlap(rival.quad, quad) > SAME_OUTLINE);
-  const total = (candidates) => candidates.reduce((sum, { odds }) => sum + odds, 0);
-  return { quad, probability: total(agreeing) / (1 + total(ranked)) };
+  return { corners: cornersOf(quad, frame), confident: isSureOf(quad, ranked) };
 }
 
-const describe = ({ quad, probability }, photo) => ({
-  corners: toFractions(fromTopLeft(quad), photo),
-  confident: probability >= CONFIDENT,
-});
+const rank = (candidates) =>
+  candidates
+    .map(({ quad, cues }) => ({ quad, cues, odds: oddsOf(cues) }))
+    .sort((a, b) => b.odds - a.odds);
 
-/** Starts a clockwise quad at its top side: the most level one or, near 45 degrees, the shorter. */
+/** In doubt the whole photo is offered anyway, so a guess that is much the same is worth little. */
+function bestGuess(candidates) {
+  const worth = ({ odds, cues }) => (cues.mostlyFrame > 0 ? odds * WHOLE_PHOTO_WORTH : odds);
+  return candidates.reduce((best, other) => (worth(other) > worth(best) ? other : best)).quad;
+}
+
+/** More candidates from around a small page, whose margins the first look was too coarse to see. */
+function lookCloser(photo, quad) {
+  const longSide = ({ width, height }) => Math.max(width, height);
+  const region = regionAround(quad, photo, CLOSER.padding * longSide(photo));
+  if (longSide(region) > CLOSER.largest * longSide(photo)) return [];
+  return rank(findCandidates(photo, QUICK, region)).filter(({ cues }) => cues.frame === 0);
+}
+
+/** Whether there is very likely a page, and `outline` is close to it and cuts none of it off. */
+function isSureOf(outline, ranked) {
+  if (ranked[0].cues.printed < LEAST_PRINTED) return false;
+  const total = (candidates) => candidates.reduce((sum, { odds }) => sum + odds, 0);
+  const fits = ({ quad }, place) =>
+    place === 0 ||
+    areaOf(partWithin(quad, outline)) >
+      Math.max(LEAST_KEPT * areaOf(quad), LEAST_FILLED * areaOf(outline));
+  return total(ranked.slice(0, RIVALS).filter(fits)) / (1 + total(ranked)) >= CONFIDENT;
+}
+
+const cornersOf = (quad, photo) => toFractions(fromTopLeft(quad), photo);
+
+/** Starts a clockwise quad at its top side: the most level one or, near 45 degrees, a short one. */
 function fromTopLeft(quad) {
-  const levelness = sidesOf(quad).map(([from, to]) => (to.x - from.x) / distance(from, to) ** 1.8);
-  const top = levelness.indexOf(Math.max(...levelness));
+  const lengths = sidesOf(quad).map((side) => distance(...side));
+  const shortPair = lengths[0] + lengths[2] < lengths[1] + lengths[3] ? 0 : 1;
+  const claims = sidesOf(quad).map(
+    ([from, to], index) =>
+      (to.x - from.x) / lengths[index] + (index % 2 === shortPair ? PORTRAIT_BIAS : 0),
+  );
+  const top = claims.indexOf(Math.max(...claims));
   return quad.map((_, index) => quad[(top + index) % 4]);
 }

@@ -85,3 +85,14 @@ function clipToRightOf(polygon, [from, to]) {
   });
   return kept;
 }
+
+/** The whole pixels of a photo within `padding` of a quad's bounds, as `{left, top, width, height}`. */
+export function regionAround(quad, photo, padding) {
+  const span = (axis, side) => {
+    const places = quad.map((corner) => corner[axis]);
+    const ends = [Math.min(...places) - padding, Math.max(...places) + padding];
+    return ends.map((end) => clamp(Math.round(end), 0, side));
+  };
+  const [[left, right], [top, bottom]] = [span('x', photo.width), span('y', photo.height)];
+  return { left, top, width: right - left, height: bottom - top };
+}

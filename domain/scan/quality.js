@@ -1,4 +1,4 @@
-import { WHOLE_PHOTO, areaOf, clamp, toPixels } from './geometry.js';
+import { WHOLE_PHOTO, areaOf, regionAround, toPixels } from './geometry.js';
 
 const DARKEST_PAPER = 70;
 const SMALLEST_PAGE = 0.16;
@@ -6,26 +6,25 @@ const BORDER = 0.004;
 
 const SAMPLES = 16_000;
 const WIDE = 3;
+const BROAD_STRIDE = 4;
+const REACH = WIDE * BROAD_STRIDE;
 const DETAIL = 20;
 const LEAST_DETAIL_SHARE = 0.003;
-const LEAST_SHARPNESS = 0.2;
+const LEAST_SHARPNESS = 0.18;
+const LEAST_EVENNESS = 0.36;
 
-/** The pixels that an outline spans, less a border that the measures below reach into. */
-function boxAround(corners, photo) {
-  const quad = toPixels(corners ?? WHOLE_PHOTO, photo);
-  const span = (axis, side) =>
-    [Math.min, Math.max].map((pick) =>
-      clamp(Math.round(pick(...quad.map((corner) => corner[axis]))), WIDE, side - WIDE),
-    );
-  const [[left, right], [top, bottom]] = [span('x', photo.width), span('y', photo.height)];
-  return { left, right, top, bottom };
-}
+const boxAround = (corners, photo) =>
+  regionAround(toPixels(corners ?? WHOLE_PHOTO, photo), photo, 0);
 
-/** Calls `visit` with the place of the green byte of about `count` pixels spread over a box. */
-function sample({ width }, { left, right, top, bottom }, count, visit) {
-  const stride = Math.max(1, Math.round(((right - left) * (bottom - top)) / count));
-  for (let y = top; y < bottom; y++) {
-    for (let x = left + (y % stride); x < right; x += stride) visit((y * width + x) * 4 + 1);
+/** Visits the green byte of about `count` pixels spread over a box, clear of the photo's border. */
+function sample(photo, { left, top, width, height }, count, visit) {
+  const stride = Math.max(1, Math.round((width * height) / count));
+  const right = Math.min(left + width, photo.width - REACH);
+  const bottom = Math.min(top + height, photo.height - REACH);
+  for (let y = Math.max(top, REACH); y < bottom; y++) {
+    for (let x = Math.max(left, REACH) + (y % stride); x < right; x += stride) {
+      visit((y * photo.width + x) * 4 + 1);
+    }
   }
 }
 
@@ -39,31 +38,56 @@ function isDark(photo, box) {
 }
 
 /**
- * How sharply tone bends from pixel to pixel, against how it bends over three: 0.11 when fully
- * smeared, whatever the contrast. A shaken camera smears one way only, so the worst way counts.
+ * How sharply tone bends over one `step` of pixels, against how it bends over three: 0.11 when fully
+ * smeared, whatever the contrast. Null where it hardly bends at all.
  */
-export function sharpness(photo, box) {
-  const { data, width } = photo;
-  const ways = [1, width, width + 1, width - 1].map((pixels) => {
-    const [near, far] = [4 * pixels, 4 * WIDE * pixels];
-    let [fine, coarse, details] = [0, 0, 0];
-    sample(photo, box, SAMPLES, (at) => {
-      const bend = data[at - far] + data[at + far] - 2 * data[at];
-      if (bend < DETAIL && bend > -DETAIL) return;
-      fine += bend * (data[at - near] + data[at + near] - 2 * data[at]);
-      coarse += bend * bend;
-      details++;
-    });
-    return details > LEAST_DETAIL_SHARE * SAMPLES ? fine / coarse : 1;
+function sharpness(photo, box, step) {
+  const { data } = photo;
+  const [near, far] = [4 * step, 4 * WIDE * step];
+  let [fine, coarse, details] = [0, 0, 0];
+  sample(photo, box, SAMPLES, (at) => {
+    const bend = data[at - far] + data[at + far] - 2 * data[at];
+    if (bend < DETAIL && bend > -DETAIL) return;
+    fine += bend * (data[at - near] + data[at + near] - 2 * data[at]);
+    coarse += bend * bend;
+    details++;
   });
-  return Math.min(...ways);
+  return details > LEAST_DETAIL_SHARE * SAMPLES ? fine / coarse : null;
+}
+
+/** The steps, in pixels, that go across, down and along both diagonals. */
+const waysIn = ({ width }) => [1, width, width + 1, width - 1];
+
+function isOutOfFocus(photo, box) {
+  const measure = (stride) =>
+    waysIn(photo)
+      .map((way) => sharpness(photo, box, way * stride))
+      .filter((value) => value !== null);
+  const fine = measure(1);
+  if (fine.length > 0) return Math.min(...fine) < LEAST_SHARPNESS;
+  // A heavy blur leaves no fine detail to measure, only broad shapes. Blank paper has neither.
+  return measure(BROAD_STRIDE).length > 0;
+}
+
+/** Print has steep edges every way, and a shaken camera flattens those of one way only. */
+function isShaken(photo, box) {
+  const { data } = photo;
+  const steepness = waysIn(photo).map((way) => {
+    let total = 0;
+    sample(photo, box, SAMPLES, (at) => {
+      const rise = data[at + 4 * way] - data[at];
+      total += rise * rise * rise * rise;
+    });
+    return total ** 0.25;
+  });
+  return Math.min(...steepness) < LEAST_EVENNESS * Math.max(...steepness);
 }
 
 /** What would make the page in these RGBA pixels hard to read: 'dark', 'blurred' or null. */
 export function findFlaw(photo, corners) {
   const box = boxAround(corners, photo);
   if (isDark(photo, box)) return 'dark';
-  return sharpness(photo, box) < LEAST_SHARPNESS ? 'blurred' : null;
+  return isOutOfFocus(photo, box) || isShaken(photo, box) ? 'blurred' : null;
 }
 
 /** What to tell someone who is aiming at this preview frame, given the page's corners if found. */

@@ -1,52 +1,57 @@
 import { usualShape } from '../proportions.js';
 import { contentCues, mapPrint } from './content.js';
 import { findEdges } from './edges.js';
-import { findOutlines } from './outlines.js';
-import { readPlanes, squint } from './planes.js';
 import { findLines } from './lines.js';
-import { soften } from './survey.js';
+import { soften } from './numbers.js';
+import { findOutlines, goesOnPast } from './outlines.js';
+import { readPlanes, squint } from './planes.js';
+import { layRoads } from './roads.js';
+import { sideCues } from './sides.js';
 
 const WORKING_SIDE = 220;
-const LINE_COUNT = 32;
-const OUTLINE_COUNT = 100;
+const MIN_SIDE = 16;
+// The logarithm of height over width, midway between Letter and A4.
+const PAPER_STRETCH = 0.31;
 
-/** Every outline that could be the page, in the photo's pixels, with the cues to judge it by. */
-export function findCandidates(photo) {
-  const factor = Math.max(1, Math.round(Math.max(photo.width, photo.height) / WORKING_SIDE));
-  const planes = readPlanes(photo, factor);
-  const edges = findEdges(planes);
-  const broad = findEdges(squint(planes));
-  const lines = findLines({ fine: edges, broad }, planes, LINE_COUNT);
+export const THOROUGH = { lineCount: 44, outlineCount: 160 };
+export const QUICK = { lineCount: 22, outlineCount: 30 };
+
+/** The outlines that could be the page, in the photo's pixels, with the cues to judge them by. */
+export function findCandidates(photo, effort, region = { left: 0, top: 0, ...photo }) {
+  const factor = Math.ceil(Math.max(region.width, region.height) / WORKING_SIDE);
+  if (Math.min(region.width, region.height) < MIN_SIDE * factor) return [];
+
+  const planes = readPlanes(photo, region, factor);
+  const halved = squint(planes);
+  const edges = {
+    fine: findEdges(planes, [planes.blue]),
+    broad: findEdges(halved, [halved.blue, halved.red]),
+  };
+  const roads = layRoads(findLines(edges, planes, effort.lineCount), planes, edges);
   const printMap = mapPrint(planes);
-  return findOutlines(lines, planes, { fine: edges, broad }, OUTLINE_COUNT).map((outline) => ({
-    quad: outline.quad.map(({ x, y }) => ({ x: x * factor, y: y * factor })),
-    cues: {
-      ...sideCues(outline),
-      ...shapeCues(outline, planes),
-      ...contentCues(outline, planes, printMap),
-    },
-  }));
+  const inPhoto = ({ x, y }) => ({ x: region.left + x * factor, y: region.top + y * factor });
+
+  return findOutlines(roads, planes, effort.outlineCount).map((outline) => {
+    const quad = outline.quad.map(inPhoto);
+    const cues = {
+      ...sideCues(outline.sides),
+      ...shapeCues(quad, photo),
+      ...contentCues(outline.quad, planes, printMap),
+      partOfMore: goesOnPast(outline),
+    };
+    cues.busyBorder = cues.frame * soften(cues.printInMargin, 0.2);
+    return { quad, cues };
+  });
 }
 
-function sideCues({ sides }) {
-  const [a, b, c, d] = sides.map((side) => side.cues);
-  const cues = {};
-  for (const name in a) cues[name] = (a[name] + b[name] + c[name] + d[name]) / 4;
-  cues.weakestSide = Math.min(...sides.map((side) => side.promise));
-  cues.mixedSides = Math.min(cues.lighter, cues.darker);
-  cues.mostAlike = Math.max(a.alike, b.alike, c.alike, d.alike) - cues.alike;
-  return cues;
-}
-
-function shapeCues({ quad, area }, frame) {
-  const { aspect, skew } = usualShape(quad, frame);
+function shapeCues(quad, photo) {
+  const { aspect, skew } = usualShape(quad, photo);
   const stretch = Math.abs(Math.log(aspect));
-  const middle = (axis, side) => quad.reduce((sum, corner) => sum + corner[axis], 0) / 4 / side;
+  const middle = (axis) => quad.reduce((sum, corner) => sum + corner[axis], 0) / 4;
   return {
-    size: Math.log(area) / 4,
-    offCentre: Math.hypot(middle('x', frame.width) - 0.5, middle('y', frame.height) - 0.5),
+    offCentre: Math.hypot(middle('x') / photo.width - 0.5, middle('y') / photo.height - 0.5),
     skewed: soften(Math.abs(skew), 0.1),
-    paperShaped: Math.exp(-(((stretch - 0.31) / 0.1) ** 2)),
+    paperShaped: Math.exp(-(((stretch - PAPER_STRETCH) / 0.1) ** 2)),
     narrow: soften(Math.max(0, stretch - 0.5), 1),
   };
 }

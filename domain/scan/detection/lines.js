@@ -1,37 +1,45 @@
 import { between, clamp } from '../geometry.js';
 import { along, beside, fitLine } from './line.js';
+import { cosineOf, soften } from './numbers.js';
 import { findStrokes } from './strokes.js';
-import { soften } from './survey.js';
 
-const SAME_HEADING = Math.cos((9 * Math.PI) / 180);
-const MAX_STRAY = 1.3;
+const PARALLEL = cosineOf(9);
+const PARALLEL_DISCOUNT = 0.85;
+const SAME_LINE = 1.2;
+const STRAY_PER_PIXEL = 0.005;
 const BANK = 4;
 const BANK_STOPS = [0.1, 0.3, 0.5, 0.7, 0.9];
-const PARALLEL_DISCOUNT = 0.85;
 
-const isParallel = (line, other) =>
-  Math.abs(line.dx * other.dx + line.dy * other.dy) > SAME_HEADING;
+// `stray` is how many pixels off a line a stroke may lie and still continue it.
+const FINE = { stray: 1.3, worth: 1 };
+const BROAD = { stray: 2.2, worth: 0.8 };
+
+const isParallel = (line, other) => Math.abs(line.dx * other.dx + line.dy * other.dy) > PARALLEL;
 
 /** The lines most likely to hold a page's side, each joined up across gaps and what covers it. */
 export function findLines({ fine, broad }, planes, count) {
-  const weighed = (strokes) =>
+  const weighed = (strokes, { worth }) =>
     strokes
-      .map((stroke) => ({ ...stroke, weight: weigh(stroke, planes) }))
+      .map((stroke) => ({ ...stroke, weight: worth * weigh(stroke, planes) }))
       .sort((a, b) => b.weight - a.weight);
-  const enlarge = (point) => ({ ...point, x: 2 * point.x, y: 2 * point.y });
-  const broadStrokes = findStrokes(broad).map(({ line, points, ends, length }) => ({
-    line: enlarge(line),
-    points: points.map(enlarge),
-    ends: ends.map(enlarge),
-    length: 2 * length * 0.8,
-  }));
-  return chooseVaried(
-    [...join(weighed(findStrokes(fine)), 2 * count, 1), ...join(weighed(broadStrokes), count, 1.7)],
-    count,
-  );
+  const joined = [
+    ...join(weighed(findStrokes(fine), FINE), 2 * count, FINE),
+    ...join(weighed(findStrokes(broad).map(doubled), BROAD), count, BROAD),
+  ];
+  return chooseVaried(joined, count);
 }
 
-/** A stroke counts for more if it is long, near the middle, and parts two different materials. */
+function doubled({ line, points, ends, length }) {
+  const double = ({ x, y }) => ({ x: 2 * x, y: 2 * y });
+  return {
+    line: { ...line, ...double(line) },
+    points: points.map(double),
+    ends: ends.map(double),
+    length: 2 * length,
+  };
+}
+
+/** A stroke counts for more if it is long, near the middle, and parts something pale from something else. */
 function weigh({ line, ends, length }, { width, height, light, ground, blue }) {
   const pixelAt = (x, y) => clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1);
   let [lighter, bluer, pale] = [0, 0, 0];
@@ -41,7 +49,7 @@ function weigh({ line, ends, length }, { width, height, light, ground, blue }) {
     const left = pixelAt(x + line.dy * BANK, y - line.dx * BANK);
     lighter += ground[right] - ground[left];
     bluer += blue[right] - blue[left];
-    pale += Math.max(light[right], light[left]) / 255;
+    pale += Math.max(light[right], light[left]);
   }
   const change = (Math.abs(lighter) / 2 + Math.abs(bluer)) / BANK_STOPS.length;
   const offCentre = Math.hypot(line.x / width - 0.5, line.y / height - 0.5);
@@ -49,7 +57,7 @@ function weigh({ line, ends, length }, { width, height, light, ground, blue }) {
 }
 
 /** Lets each stroke, strongest first, take in the weaker ones that continue it. */
-function join(strokes, count, slack) {
+function join(strokes, count, { stray }) {
   const joined = [];
   let rest = strokes;
   while (rest.length > 0 && joined.length < count) {
@@ -57,34 +65,35 @@ function join(strokes, count, slack) {
     const apart = [];
     for (let index = 1; index < rest.length; index++) {
       const stroke = rest[index];
-      if (continues(stroke, line, slack)) {
+      if (continues(stroke, line, stray)) {
         points = points.concat(stroke.points);
-        weight += stroke.weight * 0.6;
+        weight += 0.6 * stroke.weight;
         line = fitLine(points);
       } else {
         apart.push(stroke);
       }
     }
-    joined.push({ line, weight, ends: rest[0].ends });
+    joined.push({ line, weight, ends: rest[0].ends, stray });
     rest = apart;
   }
   return joined;
 }
 
-function continues(stroke, line, slack) {
-  if (!isParallel(stroke.line, line)) return false;
-  const allowed = slack * MAX_STRAY + 0.005 * Math.abs(along(line, stroke.line));
-  return stroke.ends.every((end) => Math.abs(beside(line, end)) < allowed);
+function continues({ line, ends }, other, stray) {
+  if (!isParallel(line, other)) return false;
+  const allowed = stray + STRAY_PER_PIXEL * Math.abs(along(other, line));
+  return Math.abs(beside(other, ends[0])) < allowed && Math.abs(beside(other, ends[1])) < allowed;
 }
 
-/** Takes the strongest lines, but not so many of one heading that ruled paper or planks crowd out the rest. */
+/** The strongest lines, but not so many of one heading that planks or ruled paper crowd out the rest. */
 function chooseVaried(joined, count) {
   const chosen = [];
   let rest = joined;
   while (rest.length > 0 && chosen.length < count) {
     const best = rest.reduce((a, b) => (b.weight > a.weight ? b : a));
+    const isRepeat = (other) => other.stray >= best.stray && continues(other, best.line, SAME_LINE);
     chosen.push(best.line);
-    rest = rest.filter((other) => other !== best && !continues(other, best.line, 0.9));
+    rest = rest.filter((other) => other !== best && !isRepeat(other));
     for (const other of rest) {
       if (isParallel(other.line, best.line)) other.weight *= PARALLEL_DISCOUNT;
     }

@@ -1,83 +1,89 @@
-import { WHOLE_PHOTO, sidesOf, toPixels, turn } from '../geometry.js';
-import { lineThrough, meetingOf, pointOn, sineBetween } from './line.js';
+import { turn as twiceArea } from '../geometry.js';
 import { FRAME_SIDE, judgeSide } from './sides.js';
-import { surveyLine } from './survey.js';
 
-const MIN_CORNER_SINE = Math.sin((38 * Math.PI) / 180);
-const MAX_OUTSIDE = 0.2;
 const MIN_AREA = 0.012;
-const CORNER_REACH = 30;
-const MIN_EDGE_BY_CORNER = 0.12;
+const SIZE_PROMISE = 0.25;
+const MIN_EXTENSION = 4;
+const MAX_WEDGE = 2.5;
+const BORDER_AS_EDGE = 0.7;
 
-/**
- * The most promising closed outlines, as `{quad, sides}`: walks that turn right at four crossings
- * of the lines. The frame's borders count as lines, for a page that runs out of the photo.
- */
-export function findOutlines(lines, planes, edges, count) {
-  const roads = lines.flatMap((line) => {
-    const survey = surveyLine(line, planes, edges);
-    return [1, -1].map((way) => ({ line, way, survey }));
-  });
-  for (const border of sidesOf(toPixels(WHOLE_PHOTO, planes))) {
-    roads.push({ line: lineThrough(...border), way: 1, survey: null });
+/** The most promising ways round a block, by four right turns, as `{turns, quad, sides}`. */
+export function findOutlines(roads, { width, height }, count) {
+  let found = [];
+  let bar = -Infinity;
+  const shortlist = () => found.sort((a, b) => b.promise - a.promise).slice(0, count);
+
+  function consider(a, b, c, d) {
+    const sides = [a.sides[b.onto.id], b.sides[c.onto.id], c.sides[d.onto.id], d.sides[a.onto.id]];
+    const bySides = sides[0].promise + sides[1].promise + sides[2].promise + sides[3].promise;
+    if (bySides <= bar) return;
+    const halves =
+      twiceArea(a.corner, b.corner, c.corner) + twiceArea(c.corner, d.corner, a.corner);
+    const area = halves / (2 * width * height);
+    const promise = bySides + SIZE_PROMISE * Math.log(Math.min(1, area));
+    if (area < MIN_AREA || promise <= bar) return;
+    found.push({ turns: [a, b, c, d], sides, promise });
+    // A tiled floor or a table has tens of thousands of blocks, so the bar rises as we go.
+    if (found.length < 3 * count) return;
+    found = shortlist();
+    bar = found.at(-1).promise;
   }
-  const turns = roads.map((road) => rightTurns(road, roads, planes));
-  const sideBetween = (entry, exit) => {
-    if (entry.sides[exit.onto] === undefined) {
-      const { way, survey } = roads[entry.onto];
-      const isAhead = way * (exit.leavesAt - entry.joinsAt) > 0;
-      entry.sides[exit.onto] =
-        isAhead && (survey ? judgeSide(survey, entry.joinsAt, exit.leavesAt) : FRAME_SIDE);
-    }
-    return entry.sides[exit.onto];
-  };
-  const turnOnto = turns.map((list) => new Map(list.map((each) => [each.onto, each])));
 
-  const outlines = [];
-  // Each outline is found once, from the first of its roads.
-  for (let first = 0; first < roads.length; first++) {
-    for (const a of turns[first]) {
-      if (a.onto < first) continue;
-      for (const b of turns[a.onto]) {
-        if (b.onto <= first || !sideBetween(a, b)) continue;
-        for (const c of turns[b.onto]) {
-          const d = c.onto > first && turnOnto[c.onto].get(first);
-          if (!d || !sideBetween(b, c) || !sideBetween(c, d) || !sideBetween(d, a)) continue;
-          const quad = [a.corner, b.corner, c.corner, d.corner];
-          const area =
-            (turn(a.corner, b.corner, c.corner) + turn(c.corner, d.corner, a.corner)) /
-            2 /
-            (planes.width * planes.height);
-          if (area < MIN_AREA) continue;
-          const sides = [
-            sideBetween(a, b),
-            sideBetween(b, c),
-            sideBetween(c, d),
-            sideBetween(d, a),
-          ];
-          const promise = sides.reduce((sum, side) => sum + side.promise, 0.25 * Math.log(area));
-          outlines.push({ quad, sides, area, promise });
+  // Each outline is walked once, from the first of its roads.
+  for (const { id: first, turns } of roads) {
+    for (const a of turns) {
+      if (a.onto.id < first) continue;
+      for (const b of a.onto.turns) {
+        if (b.onto.id <= first || !sideBetween(a, b)) continue;
+        for (const c of b.onto.turns) {
+          const d = c.onto.id > first && c.onto.turnOnto[first];
+          if (d && sideBetween(d, a) && sideBetween(b, c) && sideBetween(c, d))
+            consider(a, b, c, d);
         }
       }
     }
   }
-  return outlines.sort((a, b) => b.promise - a.promise).slice(0, count);
+  return shortlist().map((outline) => ({
+    ...outline,
+    quad: outline.turns.map(({ corner }) => corner),
+  }));
 }
 
-function rightTurns(road, roads, { width, height }) {
-  const hasEdge = ({ survey, way }, place, reach) =>
-    !survey || survey.edgeBetween(place, place + way * reach) > MIN_EDGE_BY_CORNER;
-  const turns = [];
-  roads.forEach((next, onto) => {
-    if (road.way * next.way * sineBetween(road.line, next.line) < MIN_CORNER_SINE) return;
-    const leavesAt = meetingOf(road.line, next.line);
-    const corner = pointOn(road.line, leavesAt);
-    const outside = Math.max(0, -corner.x, -corner.y, corner.x - width, corner.y - height);
-    if (outside > MAX_OUTSIDE * Math.min(width, height)) return;
-    const joinsAt = meetingOf(next.line, road.line);
-    const reach = outside > 0 ? 3 * CORNER_REACH : CORNER_REACH;
-    if (!hasEdge(road, leavesAt, -reach) || !hasEdge(next, joinsAt, reach)) return;
-    turns.push({ onto, corner, leavesAt, joinsAt, sides: new Array(roads.length) });
+/** The side from one turn to the next, or null. Many outlines share it, so it is judged once. */
+function sideBetween({ onto: road, joinsAt, sides }, { onto: next, leavesAt }) {
+  if (road.way * (leavesAt - joinsAt) <= 0) return null;
+  if (sides[next.id] === undefined) {
+    sides[next.id] = road.survey ? judgeSide(road.survey, joinsAt, leavesAt) : FRAME_SIDE;
+  }
+  return sides[next.id];
+}
+
+const edgeOn = ({ survey }, from, to) => (survey ? survey.edgeBetween(from, to) : BORDER_AS_EDGE);
+
+/**
+ * How clearly the paper goes on past one of the outline's sides, from 0 to 1: the two sides next
+ * to it run on to a further edge. That side is then a fold, a shadow or a printed banner.
+ */
+export function goesOnPast({ turns }) {
+  let clearest = 0;
+  turns.forEach((entry, index) => {
+    const exit = turns[(index + 1) % 4];
+    if (!entry.onto.survey || !(entry.from.survey || exit.onto.survey)) return;
+    for (const out of entry.from.turns) {
+      const back = out.onto.turnOnto[exit.onto.id];
+      if (!back) continue;
+      const outward = entry.from.way * (out.leavesAt - entry.leavesAt);
+      const inward = exit.onto.way * (exit.joinsAt - back.joinsAt);
+      if (outward < MIN_EXTENSION || inward < MIN_EXTENSION) continue;
+      if (outward > MAX_WEDGE * inward || inward > MAX_WEDGE * outward) continue;
+      const flanks =
+        edgeOn(entry.from, entry.leavesAt, out.leavesAt) *
+        edgeOn(exit.onto, back.joinsAt, exit.joinsAt);
+      clearest = Math.max(
+        clearest,
+        Math.sqrt(flanks) * edgeOn(out.onto, out.joinsAt, back.leavesAt),
+      );
+    }
   });
-  return turns;
+  return clearest;
 }

@@ -3,19 +3,20 @@ const DARK_FLOOR = 50;
 const TINT_GAIN = 250;
 
 /**
- * What the later stages read of an RGBA photo, averaged down by a whole `factor`:
+ * What the later stages read of a region of an RGBA photo, averaged down by a whole `factor`:
  * - `light`: brightness
  * - `blue`, `red`: tint against yellow and against green, which a shadow barely changes
  * - `ground`: brightness with print wiped out, so that `ground - light` is the depth of ink
  */
-export function readPlanes(photo, factor) {
-  const width = Math.floor(photo.width / factor);
-  const height = Math.floor(photo.height / factor);
+export function readPlanes(photo, region, factor) {
+  const width = Math.floor(region.width / factor);
+  const height = Math.floor(region.height / factor);
   const stride = photo.width;
   const pixels = new Int32Array(photo.data.buffer, photo.data.byteOffset, stride * photo.height);
   const light = new Uint8Array(width * height);
   const blue = new Int16Array(width * height);
   const red = new Int16Array(width * height);
+  const origin = region.top * stride + region.left;
   const block = factor * factor;
 
   for (let y = 0, out = 0; y < height; y++) {
@@ -23,7 +24,8 @@ export function readPlanes(photo, factor) {
       let r = 0;
       let g = 0;
       let b = 0;
-      for (let line = 0, row = (y * stride + x) * factor; line < factor; line++, row += stride) {
+      let row = origin + (y * stride + x) * factor;
+      for (let line = 0; line < factor; line++, row += stride) {
         for (let at = row, end = row + factor; at < end; at++) {
           const pixel = pixels[at];
           r += pixel & 255;
@@ -57,7 +59,7 @@ export function squint(planes) {
     return half;
   };
   const light = halve(planes.light);
-  return { width, height, light, ground: light, blue: halve(planes.blue) };
+  return { width, height, light, ground: light, blue: halve(planes.blue), red: halve(planes.red) };
 }
 
 /** A morphological closing: dark marks under five pixels wide vanish and wide edges stay put. */

@@ -1,6 +1,7 @@
 import { along, beside, fitLine, lineThrough, pointOn } from './line.js';
+import { cosineOf } from './numbers.js';
 
-const SAME_HEADING = Math.cos((20 * Math.PI) / 180);
+const SAME_HEADING = cosineOf(20);
 const MIN_POINTS = 5;
 const MAX_BOW = 1;
 const MAX_BOW_PER_PIXEL = 0.012;
