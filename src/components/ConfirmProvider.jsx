@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmContext, ConfirmOutlet, ConfirmOutletContext } from '../context/ConfirmContext';
 import { Dialog } from './Dialog';
@@ -55,6 +55,8 @@ export function ConfirmProvider({ children }) {
     setQuestion(null);
     question.resolve(isConfirmed);
   };
+  // A question that a newer one replaces is declined, or its asker would wait for ever.
+  useEffect(() => () => question?.resolve(false), [question]);
 
   const dialog = question && (
     <ConfirmOutletContext value={NO_OUTLET}>

@@ -4,14 +4,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmOutlet } from '../context/ConfirmContext';
 import { CoveredContext } from '../context/CoveredContext';
 import { useTheme } from '../context/ThemeContext';
+import { IosModal } from './IosModal';
 import { ThemeScope } from './ThemeScope';
+
+const Layer = Platform.OS === 'ios' ? IosModal : Modal;
 
 /** A modal layer over a scrim. Escape, Android's back button and a tap outside call `onClose`. */
 export function Overlay({ visible, label, onClose, onDismiss, className = '', style, children }) {
   const { scheme } = useTheme();
   const isCovered = useContext(CoveredContext);
   return (
-    <Modal
+    <Layer
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -37,7 +40,7 @@ export function Overlay({ visible, label, onClose, onDismiss, className = '', st
           {visible && <ConfirmOutlet />}
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 
