@@ -11,6 +11,12 @@ export function createPrivateStorage(storage, cipher) {
   const mutex = new Mutex();
   const inTurn = (task) => mutex.runExclusive(task);
 
+  async function removeAllBut(isKept) {
+    const keys = await storage.getAllKeys();
+    const going = keys.filter((key) => key.startsWith(PREFIX) && !isKept(key.slice(PREFIX.length)));
+    await Promise.all(going.map((key) => storage.removeItem(key)));
+  }
+
   return {
     getItem: (key) =>
       inTurn(async () => {
@@ -20,12 +26,10 @@ export function createPrivateStorage(storage, cipher) {
     setItem: (key, text) =>
       inTurn(async () => storage.setItem(PREFIX + key, await cipher.seal(text, key))),
     removeItem: (key) => inTurn(() => storage.removeItem(PREFIX + key)),
+    keepOnly: (isKept) => inTurn(() => removeAllBut(isKept)),
     clear: () =>
       inTurn(async () => {
-        const keys = await storage.getAllKeys();
-        await Promise.all(
-          keys.filter((key) => key.startsWith(PREFIX)).map((key) => storage.removeItem(key)),
-        );
+        await removeAllBut(() => false);
         await cipher.destroyKey();
       }),
   };

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../services/api';
+import { isDraftKey } from '../Draft';
 import { restoreSession, SAVED_SESSION_KEY, saveSession } from './savedSession';
 import { gateRead, idlePolicyRead, selectStanding, signedIn, signedOut } from './sessionSlice';
 import { watchGate } from './watchGate';
@@ -38,7 +39,10 @@ export function addSessionListeners(startListening) {
         links.clearAddress();
         await Promise.all([privateStorage.clear(), storage.clear(), files.clear()]);
       } else {
-        await storage.removeItem(SAVED_SESSION_KEY);
+        await Promise.all([
+          privateStorage.keepOnly(isDraftKey),
+          storage.removeItem(SAVED_SESSION_KEY),
+        ]);
       }
     },
   });
