@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { duringExcursion } from '../../src/adapters/excursions';
 import { createFakeDatabase } from './support/fakeDatabase';
 import { renderApp, USER } from './support/renderApp';
@@ -60,6 +60,8 @@ beforeEach(async () => {
 });
 
 test('joining HIPAA offers the vault password and turns the lock on', async () => {
+  const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
+  const leaveApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
   const { database } = await openApp({ plan: 'paid' });
   await leaveFor(60);
   expect(isLocked()).toBe(false);
@@ -76,6 +78,10 @@ test('joining HIPAA offers the vault password and turns the lock on', async () =
   expect(isLocked()).toBe(true);
   expect(screen.queryByLabelText('New vault password')).toBeNull();
   expect(authenticateAsync).not.toHaveBeenCalled();
+
+  const [, newestBackHandler] = listenForBack.mock.lastCall;
+  expect(newestBackHandler()).toBe(true);
+  expect(leaveApp).toHaveBeenCalled();
 
   authenticateAsync.mockResolvedValue({ success: true });
   await press('Unlock');

@@ -6,6 +6,7 @@ import { PasswordChecklist } from './PasswordChecklist';
 export const inForm = (form, next) => ({
   control: form.control,
   enterKeyHint: next ? 'next' : 'go',
+  submitBehavior: next ? 'submit' : 'blurAndSubmit',
   onSubmitEditing: next ? () => form.setFocus(next) : form.submit,
 });
 

@@ -37,7 +37,8 @@ export function AppLock({ children }) {
     // Touches and typing bubble up to here, from dialogs too.
     <View className="flex-1" onTouchStart={presence.touch} onChange={presence.touch}>
       <CoveredContext value={isLocked}>
-        <View className="flex-1" aria-hidden={isLocked}>
+        {/* Flattened while unlocked, it would detach every native screen each time it locks. */}
+        <View className="flex-1" aria-hidden={isLocked} collapsable={false}>
           <ConfirmOutlet />
           {children}
         </View>

@@ -1,12 +1,23 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AuthFrame, Button, TextButton } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { endSession } from '../../features/Session/sessionThunks';
 import { SignInAgainForm } from '../Auth/SignInAgain';
 import { SignOutLink } from './SignOutLink';
+
+/** Android's back button would otherwise close the screens beneath the lock. */
+function useBackLeavesApp() {
+  useEffect(() => {
+    const presses = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => presses.remove();
+  }, []);
+}
 
 /** With `asksAtOnce` the phone's prompt opens by itself, which suits someone who has just come back. */
 export function LockScreen({ asksAtOnce, onUnlock }) {
@@ -16,6 +27,7 @@ export function LockScreen({ asksAtOnce, onUnlock }) {
   const [hasDeviceLock, setHasDeviceLock] = useState(true);
   const [prefersSignIn, setPrefersSignIn] = useState(false);
   const signsIn = prefersSignIn || !hasDeviceLock;
+  useBackLeavesApp();
 
   const askDevice = useCallback(async () => {
     try {
