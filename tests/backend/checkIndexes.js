@@ -1,5 +1,5 @@
 import { Query } from 'firebase-admin/firestore';
-import { afterEach, expect } from 'vitest';
+import { afterAll, afterEach, expect } from 'vitest';
 import { missingIndex } from '../support/indexes.js';
 
 // Every query passes through here on its way to the emulator. indexes.test.js proves that it does.
@@ -17,4 +17,8 @@ afterEach(() => {
   const found = [...missing];
   missing.clear();
   expect(found, 'queries with no index in firestore.indexes.json').toEqual([]);
+});
+
+afterAll(() => {
+  Query.prototype.toProto = toProto;
 });

@@ -7,7 +7,7 @@ const DEFAULT_RETRY_AFTER = [5, 30, 2 * MINUTE, 10 * MINUTE, HOUR, 3 * HOUR, 8 *
 const LANE_CONCURRENCY = 4;
 const JOBS_PER_SWEEP = 5000;
 // The scheduler starts no sweep while another runs, so each stops taking work in time.
-const SWEEP_MILLISECONDS = 45_000;
+const SWEEP_MILLISECONDS = 35_000;
 
 const definitionOf = (ctx, type) => ctx.areas.find((area) => area.jobs?.[type])?.jobs[type];
 
