@@ -1,10 +1,21 @@
 import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Pdf from 'react-native-pdf';
 import { MAX_ZOOM, ViewerControls, ViewerFailure } from '../../../components/ViewerControls';
 import { writeViewedFile } from './viewedFiles';
 
 const FIT_WIDTH = 0;
+// After a pinch, a button can ask for the zoom that it last did, which the view would never hear.
+const ZOOM_NUDGE = 0.001;
+
+/** On Android, a screen that scrolls would take each vertical drag from the pages. */
+const keepTouches = () =>
+  Gesture.Native()
+    .enabled(Platform.OS === 'android')
+    .shouldActivateOnStart(true)
+    .disallowInterruption(true)
+    .shouldCancelWhenOutside(false);
 
 function Pages({ bytes, rotation, initialPage, onFailure }) {
   const [uri, setUri] = useState(null);
@@ -23,6 +34,10 @@ function Pages({ bytes, rotation, initialPage, onFailure }) {
     }
   }, [bytes, onFailure]);
 
+  const askForZoom = (next) =>
+    setZoom(({ asked }) => ({ asked: next === asked ? next + ZOOM_NUDGE : next, shown: next }));
+  const noteZoom = (scale) => setZoom(({ asked }) => ({ asked, shown: Number(scale.toFixed(2)) }));
+
   const isSideways = rotation % 180 !== 0;
   return (
     <View
@@ -30,36 +45,32 @@ function Pages({ bytes, rotation, initialPage, onFailure }) {
       onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
     >
       {uri && area && (
-        // Pdf gives its style to two nested views, so a turn of its own would count twice.
-        <View
-          style={{
-            width: isSideways ? area.height : area.width,
-            height: isSideways ? area.width : area.height,
-            transform: [{ rotate: `${rotation}deg` }],
-          }}
-        >
-          <Pdf
-            source={{ uri }}
-            page={initialPage}
-            fitPolicy={FIT_WIDTH}
-            scale={zoom.asked}
-            maxScale={MAX_ZOOM}
-            trustAllCerts={false}
-            onLoadComplete={(pageCount) => setPosition({ page: initialPage, pageCount })}
-            onPageChanged={(page, pageCount) => setPosition({ page, pageCount })}
-            onScaleChanged={(shown) => setZoom(({ asked }) => ({ asked, shown }))}
-            onError={onFailure}
-            style={{ flex: 1, backgroundColor: 'transparent' }}
-          />
-        </View>
+        <GestureDetector gesture={keepTouches()}>
+          {/* Pdf gives its style to two nested views, so a turn of its own would count twice. */}
+          <View
+            style={{
+              width: isSideways ? area.height : area.width,
+              height: isSideways ? area.width : area.height,
+              transform: [{ rotate: `${rotation}deg` }],
+            }}
+          >
+            <Pdf
+              source={{ uri }}
+              page={initialPage}
+              fitPolicy={FIT_WIDTH}
+              scale={zoom.asked}
+              maxScale={MAX_ZOOM}
+              trustAllCerts={false}
+              onLoadComplete={(pageCount) => setPosition({ page: initialPage, pageCount })}
+              onPageChanged={(page, pageCount) => setPosition({ page, pageCount })}
+              onScaleChanged={noteZoom}
+              onError={onFailure}
+              style={{ flex: 1, backgroundColor: 'transparent' }}
+            />
+          </View>
+        </GestureDetector>
       )}
-      {position && (
-        <ViewerControls
-          {...position}
-          zoom={zoom.shown}
-          onZoom={(next) => setZoom({ asked: next, shown: next })}
-        />
-      )}
+      {position && <ViewerControls {...position} zoom={zoom.shown} onZoom={askForZoom} />}
     </View>
   );
 }

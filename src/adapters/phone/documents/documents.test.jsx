@@ -186,6 +186,10 @@ describe('PdfViewer', () => {
     expect(screen.getByText('2 of 4')).toBeOnTheScreen();
     fireEvent.press(screen.getByLabelText('Zoom in'));
     expect(view().props.scale).toBe(1.5);
+    fireEvent(view(), 'scaleChanged', 1.2);
+    fireEvent.press(screen.getByLabelText('Zoom in'));
+    expect(view().props.scale).toBeCloseTo(1.5);
+    expect(view().props.scale).not.toBe(1.5);
     expect(view().props.style.transform).toBeUndefined();
     expect(view().parent.props.style).toEqual({
       width: 500,
