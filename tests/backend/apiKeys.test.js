@@ -1,11 +1,9 @@
 import { MAX_ACTIVE_KEYS } from '@faxwren/domain/apiKeys.js';
-import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import argon2 from 'argon2';
+import { beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { authenticateApiKey } from '../../functions/src/accounts/apiKeys.js';
-import { verify } from '../../functions/src/secrets/argon2id.js';
 import { createTestBackend, TEST_IP } from './harness.js';
 import { auditedActions, outcome } from './signInHooks.js';
-
-vi.mock('../../functions/src/secrets/argon2id.js', { spy: true });
 
 let t;
 let account;
@@ -16,7 +14,6 @@ beforeAll(async () => {
 beforeEach(async () => {
   account = await t.account();
   key = await t.call(account, 'createApiKey', { label: ' Billing system ' });
-  verify.mockClear();
 });
 
 const use = (secret, ctx = t.ctx) => authenticateApiKey(ctx, secret, TEST_IP);
@@ -43,6 +40,8 @@ test('a key stands for its owner, and is listed without its secret or hash', asy
 });
 
 test('a burst of calls costs one hash, and after it a wrong key costs none', async () => {
+  const verify = vi.spyOn(argon2, 'verify');
+  onTestFinished(() => verify.mockRestore());
   await Promise.all(Array.from({ length: 20 }, () => use(key.secret)));
   await use(key.secret);
   for (const secret of [wrongKey(1), '', 'fxw_a/b', `fxw_${'a'.repeat(12)}_${'b'.repeat(32)}`]) {

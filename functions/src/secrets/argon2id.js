@@ -11,4 +11,6 @@ export const COSTS = {
 export const argon2id = (input, options) =>
   argon2.hash(input, { ...options, type: argon2.argon2id });
 
-export const { verify, needsRehash } = argon2;
+export const verify = (hash, input) => argon2.verify(hash, input);
+
+export const { needsRehash } = argon2;
