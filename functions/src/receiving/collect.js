@@ -24,7 +24,9 @@ async function queueIntake(ctx, listed) {
   const id = derivedId('receiveFax', arrival.ref);
   await ctx.db.transaction(
     async (tx) => {
-      if (await read(jobRef(ctx, id), tx)) return;
+      const queued = await read(jobRef(ctx, id), tx);
+      // A job that ran out of tries starts again for as long as the carrier holds its fax.
+      if (queued && !queued.deadAt) return;
       enqueue(ctx, tx, { type: 'receiveFax', id, data: arrival });
     },
     { lock: id },

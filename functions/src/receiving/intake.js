@@ -52,36 +52,40 @@ async function fileFax(ctx, tx, { faxId, userId, arrival, pageCount, damaged }) 
   return true;
 }
 
-async function keepFor(ctx, job, userId) {
+/** Stores and files a fax for whoever held its number. Gives false if there is no such account. */
+async function keep(ctx, job, faxId) {
   const arrival = job.data;
-  const faxId = receivedFaxId(arrival);
+  const userId = await holderAt(ctx, arrival.to, arrival.receivedAt);
+  if (!userId) return false;
+
   const received = await ctx.carrier.fetchInbound({ ref: arrival.ref });
   const { document, pageCount, damaged } = await normalizeInbound(received);
   // What we can't read is kept as it came, since the carrier's copy is about to go.
   await storeFile(ctx, { id: faxId, userId, bytes: document ?? received });
 
   const stored = { faxId, userId, arrival, pageCount, damaged };
-  if (await job.step((tx) => fileFax(ctx, tx, stored))) {
-    ctx.log.info('receiving.stored', { faxId, pages: pageCount });
-  } else {
-    await eraseFile(ctx, faxId);
-    ctx.log.warn('receiving.no_owner', { jobId: job.id });
-  }
+  const isFiled = await job.step((tx) => fileFax(ctx, tx, stored));
+  if (isFiled) ctx.log.info('receiving.stored', { faxId, pages: pageCount });
+  return isFiled;
+}
+
+async function keepOrDiscard(ctx, job) {
+  const faxId = receivedFaxId(job.data);
+  if (await keep(ctx, job, faxId)) return;
+  // This try or an earlier one may have stored it for an account that has since gone.
+  await eraseFile(ctx, faxId);
+  ctx.log.warn('receiving.no_owner', { jobId: job.id });
 }
 
 /** The carrier is told to erase its copy last, so a failure at any step loses nothing. */
 export async function receiveFax(ctx, job) {
   const arrival = job.data;
-  if (!(await read(handledRef(ctx, arrival)))) {
-    const userId = await holderAt(ctx, arrival.to, arrival.receivedAt);
-    try {
-      if (userId) await keepFor(ctx, job, userId);
-      else ctx.log.warn('receiving.no_owner', { jobId: job.id });
-    } catch (error) {
-      if (error.code !== 'store_unavailable') throw error;
-      ctx.log.warn('receiving.store_unavailable', { jobId: job.id });
-      return job.postpone(STORE_RETRY_SECONDS);
-    }
+  try {
+    if (!(await read(handledRef(ctx, arrival)))) await keepOrDiscard(ctx, job);
+  } catch (error) {
+    if (error.code !== 'store_unavailable') throw error;
+    ctx.log.warn('receiving.store_unavailable', { jobId: job.id });
+    return job.postpone(STORE_RETRY_SECONDS);
   }
   await ctx.carrier.ackInbound({ ref: arrival.ref });
 }

@@ -1,6 +1,7 @@
 import { triageResultSchema } from '@faxwren/domain/triage.js';
 import { read } from '../core/db.js';
 import { faxRef } from '../core/refs.js';
+import { MINUTE } from '../core/time.js';
 import { readFile } from '../encryption/files.js';
 import { failTriage, finishTriage } from './results.js';
 
@@ -24,9 +25,14 @@ async function run(ctx, job) {
   await settle(ctx, job, (tx, current) => finishTriage(ctx, tx, current, result));
 }
 
+/** A job that died here would leave "Summarizing…" for good, so a failed write starts it over. */
+async function giveUp(ctx, job) {
+  try {
+    await settle(ctx, job, (tx, fax) => failTriage(ctx, tx, fax));
+  } finally {
+    if (!job.isReleased()) await job.postpone(MINUTE);
+  }
+}
+
 // Someone is watching "Summarizing…", so it gives up soon and leaves Try again to them.
-export const triageFax = {
-  run,
-  retryAfter: [2],
-  giveUp: (ctx, job) => settle(ctx, job, (tx, fax) => failTriage(ctx, tx, fax)),
-};
+export const triageFax = { run, retryAfter: [2], giveUp };
