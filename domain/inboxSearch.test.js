@@ -8,6 +8,11 @@ const fax = {
   remoteNumber: '+13125550188',
   senderName: "O'Brien & Nguyễn LLP",
   summary: 'Invoice INV-20418 for $1,284.50, for an electrocardiography course.',
+  fields: [
+    { label: 'Member ID', value: 'BR5520981' },
+    { label: 'Record number', value: '00482917' },
+    { label: 'Date of birth', value: '07/22/1968' },
+  ],
 };
 
 test.each([
@@ -15,6 +20,11 @@ test.each([
   'O’Brien',
   'obri',
   'inv-20418',
+  'INV20418',
+  'from Dr. OBrien and Nguyen',
+  'BR 5520981',
+  '482917',
+  '7/22/1968',
   '1284.50',
   'electrocardiography',
   'course INVOICE',
@@ -27,7 +37,7 @@ test.each([
   expect(finds(fax, typed)).toBe(true);
 });
 
-test.each(['referral', 'invoice 20419', '5550189'])('%s does not', (typed) => {
+test.each(['referral', 'invoice 20419', '5550189', 'dr'])('%s does not', (typed) => {
   expect(finds(fax, typed)).toBe(false);
 });
 

@@ -91,6 +91,36 @@ describe('intake', () => {
     expect(await waitingAtCarrier()).toEqual([]);
   });
 
+  test("a fax that couldn't be fetched for days arrives within minutes once it can", async () => {
+    const account = await subscriber();
+    const fetching = vi.spyOn(t.ctx.carrier, 'fetchInbound').mockRejectedValue(new Error('down'));
+    await receive(account);
+    for (let tries = 0; tries < 10; tries += 1) await t.advance(DAY / 2);
+
+    fetching.mockRestore();
+    await t.advance(10 * 60);
+    expect(await faxesOf(account)).toHaveLength(1);
+    expect(await waitingAtCarrier()).toEqual([]);
+  });
+
+  test('no file stays when the account goes between two tries', async () => {
+    const account = await subscriber();
+    const filesBefore = t.standIns.mediaStore.files.size;
+    const { put } = t.ctx.mediaStore;
+    vi.spyOn(t.ctx.mediaStore, 'put').mockImplementationOnce(async (...file) => {
+      await put(...file);
+      throw new Error('reply lost');
+    });
+    await receive(account);
+    expect(t.standIns.mediaStore.files.size).toBe(filesBefore + 1);
+
+    const [holding] = await t.list('faxNumbers', { userId: account.uid });
+    await holdingRef(t.ctx, holding.id).delete();
+    await t.advance(60);
+    expect(t.standIns.mediaStore.files.size).toBe(filesBefore);
+    expect(await t.list('dataKeys', { userId: account.uid })).toEqual([]);
+  });
+
   test('a repeat is stored once, even after a lost acknowledgement, and stays deleted', async () => {
     const account = await subscriber();
     vi.spyOn(t.ctx.carrier, 'ackInbound').mockRejectedValueOnce(new Error('lost'));
@@ -154,6 +184,8 @@ describe('intake', () => {
     });
     t.standIns.clock.advance(5 * 60);
     const filesBefore = t.standIns.mediaStore.files.size;
+    const unowned = () => t.logs.filter(({ message }) => message === 'receiving.no_owner').length;
+    const unownedBefore = unowned();
 
     ring(former, { receivedAt: at(1) });
     ring(former, { receivedAt: at(3) });
@@ -163,7 +195,7 @@ describe('intake', () => {
     expect(await faxesOf(later)).toEqual([]);
     expect(t.standIns.mediaStore.files.size).toBe(filesBefore + 1);
     expect(await waitingAtCarrier()).toEqual([]);
-    expect(t.logs.filter(({ message }) => message === 'receiving.no_owner')).toHaveLength(2);
+    expect(unowned()).toBe(unownedBefore + 2);
   });
 
   test.each([
@@ -204,6 +236,17 @@ describe('triage', () => {
     await t.runJobs();
     expect(await t.read('aiResults', faxId)).toMatchObject({ ...REFERRAL, status: 'done' });
     expect(summarize).toHaveBeenCalledOnce();
+  });
+
+  test('it also ends when the write that gives up fails', async () => {
+    summarize.mockRejectedValue(new Error('down'));
+    const { id: faxId } = await receive(await subscriber());
+    summarize.mockImplementationOnce(async () => {
+      vi.spyOn(t.ctx.db, 'transaction').mockRejectedValueOnce(new Error('contention'));
+      throw new Error('down');
+    });
+    for (const seconds of [5, 60, 5]) await t.advance(seconds);
+    expect(await t.read('faxes', faxId)).toMatchObject({ triageStatus: 'failed' });
   });
 
   const whileSummarizing = (act) =>
@@ -265,5 +308,6 @@ test('a search needs every word, and lists the newest first', async () => {
   expect(await search('(312) 555-0188')).toEqual(summaries.toReversed());
   expect(await search('lakeside GLOV')).toEqual([summaries[2], summaries[1]]);
   expect(await search('constructor')).toEqual([summaries[0]]);
+  expect(await search('BRH 48201773 gloves')).toEqual([summaries[2], summaries[1]]);
   expect(await search('gloves 71')).toEqual([]);
 });

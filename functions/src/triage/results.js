@@ -14,7 +14,7 @@ function record(ctx, tx, fax, status, { fields, summary, senderName, ...found })
   tx.update(faxRef(ctx, fax.id), {
     ...shared,
     triageStatus: status,
-    searchTerms: searchTermsOf({ ...fax, ...shared }),
+    searchTerms: searchTermsOf({ ...fax, ...shared, fields }),
   });
 }
 
