@@ -29,9 +29,9 @@ const CUES = {
   ],
   invoice: [
     ...telling`invoice ?(number|no|#|date), (amount|balance|total|payment) due, bill(ed)? to, sub ?-?total, remit\w*,
-      (checks?|cheques?) payable, unit (price|cost), net ?(10|15|30|45|60), pay this amount, past due`,
+      (checks?|cheques?) payable, unit (price|cost), net ?(10|15|30|45|60), pay this amount, past due, room (charges?|rate)|folio`,
     ...hinting`invoice, due date, total, (sales )?tax, qty|quantity, receipt, late (fee|charge), charges, previous balance,
-      visa|mastercard|amex|cash, thank you for your (business|order|payment|purchase), ship to, billing, tip|gratuity|cashier`,
+      visa|mastercard|amex|american express|cash, thank you for your (business|order|payment|purchase), ship to, billing, tip|gratuity|cashier`,
   ],
   contract: [
     ...telling`this (\w+ ){0,3}(agreement|contract|lease|addendum), by and between, in witness whereof, governing law|governed by,

@@ -1,12 +1,22 @@
 import { field, KINDS, NUMBER, prose } from './fieldKinds.js';
+import { namedUnder } from './people.js';
+import { findAddressee } from './sender.js';
 import { listOf } from './text.js';
-import { DATE, MONEY, STREET } from './values.js';
+import { DATE, MONEY, PERIOD, STREET } from './values.js';
 
 const { address, date, identifier, money, name, period, person, words } = KINDS;
 const dateLine = new RegExp(
   String.raw`(?<!(?:birth|dob|due).{0,8}\n)^(?:\w+day,? |for |as of )?(${DATE})(?: [\d:]+ ?\w{0,2})?$`,
   'im',
 );
+
+/** The rest of a caption such as "Employer's name, address, and ZIP code". */
+const AND_MORE = '((,| and)[ a-z,]+$)?';
+const tillStamp = new RegExp(String.raw`^(${DATE}) \d\d?:\d\d`, 'im');
+const periodLine = new RegExp(`^(?:for |from )?(?:the period )?(${PERIOD})$`, 'im');
+
+/** A number as a letter mentions it: "your policy BOP-3381905 will expire". */
+const mentioned = (noun) => prose`\b${noun}${NUMBER}?[.:]? (?:is )?#?([a-z-]*\d[\w-]{4,})`;
 
 /** The fields of business papers of any kind. */
 export const COMMON = {
@@ -15,14 +25,17 @@ export const COMMON = {
     date,
     listOf`(invoice|statement|bill|billing|issue|receipt|notice|report|referral|request|letter) date,
       date (of )?(issued?|invoice|notice|referral|request|report|written|prescribed), (today's )?dated?,
-      (issued|written|prepared|billed|sent|filed)( on)?, (order|transaction|pay|rx|written) date`,
+      (issued|written|prepared|billed|sent|filed)( on)?, (order|transaction|pay|rx|written|check|application) date`,
     dateLine,
+    tillStamp,
+    listOf`(date )?(reported|processed|signed)( on)?`,
   ),
   subject: field('Subject', words, listOf`subject|subj, re|regarding`),
   account: field(
     'Account number',
     identifier,
     listOf`(your |customer |patient )?(account|acct\.?|a/c)${NUMBER}, account|acct, (customer|client)${NUMBER}`,
+    mentioned('account'),
   ),
   reference: field(
     'Reference',
@@ -57,17 +70,26 @@ export const COMMON = {
     'Billed to',
     name,
     listOf`(bill|billed|invoice|invoiced|sold) to, (customer|client|guest|guarantor)( name)?`,
+    namedUnder(/bill to|guarantor/i),
   ),
+  addressee: field(
+    'Addressed to',
+    name,
+    listOf`account (holder|owner)( name)?, applicant('s)?( name)?`,
+    findAddressee,
+  ),
+  vendor: field('Vendor', name, listOf`(vendor|supplier)( name)?`),
   purchaseOrder: field(
     'Purchase order',
     identifier,
-    listOf`(customer |your )?(p\.? ?o\.?|purchase order)${NUMBER}?(?![-\d]), order${NUMBER}`,
+    listOf`(customer |your )?(p\.? ?o|purchase order)\.?${NUMBER}?(?![-\d]|\W*box), order${NUMBER}`,
   ),
   terms: field('Terms', words, prose`\b(net ?\d{2}|due (?:up)?on receipt)\b`),
   period: field(
     'Period',
     period,
     listOf`((service|billing|statement|pay|policy|coverage) )?period`,
+    periodLine,
   ),
   property: field(
     'Property',
@@ -84,16 +106,22 @@ export const COMMON = {
   buyer: field('Buyer', name, listOf`(buyer|purchaser)s?( name)?`),
   seller: field('Seller', name, listOf`sellers?( name)?`),
   borrower: field('Borrower', person, listOf`borrower('s)?( name)?`),
-  loan: field('Loan number', identifier, listOf`loan${NUMBER}`),
+  loan: field('Loan number', identifier, listOf`loan${NUMBER}`, mentioned('loan')),
+  loanAmount: field('Loan amount', money, listOf`loan amount`),
   insured: field(
     'Insured',
     name,
-    listOf`(named )?insured('s name| name)?, policy ?holder, (member|subscriber)( name)?`,
+    listOf`(named )?insured('s name| name)?( (and|&) (mailing )?address)?, policy ?holder, (member|subscriber)( name)?`,
   ),
-  policy: field('Policy number', identifier, listOf`policy${NUMBER}`),
-  claim: field('Claim number', identifier, listOf`claim${NUMBER}`),
-  employee: field('Employee', person, listOf`employee('s)?( name)?`),
-  employer: field('Employer', name, listOf`employer('s)?( name)?`),
+  policy: field('Policy number', identifier, listOf`policy${NUMBER}`, mentioned('policy')),
+  claim: field('Claim number', identifier, listOf`claim${NUMBER}`, mentioned('claim')),
+  premium: field(
+    'Premium',
+    money,
+    listOf`(total )?(annual|policy) premium, total premium, premium`,
+  ),
+  employee: field('Employee', person, listOf`employee('s)?( (first )?name${AND_MORE})?`),
+  employer: field('Employer', name, listOf`employer('s)?( name${AND_MORE})?`),
   grossPay: field(
     'Gross pay',
     money,

@@ -157,6 +157,67 @@ describe('finds the category, sender and key fields of', () => {
   });
 });
 
+describe('tells people apart', () => {
+  test('by the heading over their column', () => {
+    const request = `
+      REFILL REQUEST
+      PRESCRIBER                      PATIENT
+      Name: Bryce Olsen               First name: Rosa
+      Phone: 555-0188                 Last name: Delgado`;
+    expect(read(request).fields).toMatchObject({
+      Patient: 'Rosa Delgado',
+      Prescriber: 'Bryce Olsen',
+    });
+  });
+
+  test("in a chart's banner, and as a letter's writer and not its reader", () => {
+    const letter = `
+      Susan Albright, MD
+      Tamika Rowe       MRN: 7730215       DOB: 04/17/1989
+      Dear Dr. Albright,
+      Thank you for referring her. She denies fever.
+      Assessment: Essential tremor.
+      Sincerely,
+      Priya Raman, MD`;
+    expect(read(letter)).toMatchObject({
+      summary: 'Clinical letter for Tamika Rowe. Impression: Essential tremor.',
+      fields: { Provider: 'Priya Raman, MD' },
+    });
+  });
+});
+
+test.each([
+  [
+    'EXPLANATION OF BENEFITS\nTHIS IS NOT A BILL\nPatient: Luis Arriaga\nYou owe: $64.00',
+    'Explanation of benefits for Luis Arriaga. Amount due $64.00.',
+  ],
+  [
+    'Prairie Bank\n100 Elm Street\n\nSAVINGS STATEMENT\n\nOda Ferrer\n19 Birch Lane\nEnding balance   $9.50',
+    'Savings statement for Oda Ferrer. Balance $9.50.',
+  ],
+  [
+    'PATHOLOGY REPORT\nDiagnosis\nCOLON, BIOPSY:\nTubular adenoma.',
+    'Pathology report. Diagnosis: Tubular adenoma.',
+  ],
+  ['INVOICE\nTotal   $2, 071. 00', 'Invoice for $2,071.00.'],
+  [
+    'I hope this letter finds you well, Your policy will expire in March.',
+    'Your policy will expire in March.',
+  ],
+])('summarizes %j', (text, summary) => {
+  expect(read(text).summary).toBe(summary);
+});
+
+test.each([
+  ['INVOICE\nPO Box 418\nTotal $5.00', 'Box'],
+  ['County Tax 8%\nTotal $5.00', 'Tax'],
+  ['REFERRAL\nDiagnosis / Reason for referral\nEar pain\n\n\nUrgent   Routine', 'Urgent'],
+])('takes no field of %j from %j', (text, stray) => {
+  const values = Object.values(read(text).fields);
+  expect(values).toHaveLength(1);
+  expect(values[0]).not.toContain(stray);
+});
+
 test.each([
   'Lunch is at noon on Friday. Bring the invoice if you have it.',
   'ACCOUNT STATEMENT\nBeginning balance   $90.00\nWithdrawals   $10.00\nTotal   $80.00',

@@ -13,6 +13,7 @@ export const KINDS = {
   identifier: { read: values.identifier },
   address: { read: values.address },
   person: { read: values.person, isWordy: true },
+  patient: { read: values.patient, isWordy: true },
   name: { read: values.name, isWordy: true },
   words: { read: values.words, isWordy: true, wraps: true },
 };
@@ -55,7 +56,9 @@ export function field(label, kind, ...clues) {
 }
 
 function inRunningText(page, pattern, kind) {
-  const text = pattern.multiline ? page.text : oneLine(page.text);
+  // Free text ends with its paragraph, or it would run on into the form's other boxes.
+  const passages = kind.wraps ? page.text.split('\n\n') : [page.text];
+  const text = pattern.multiline ? page.text : passages.map(oneLine).join('\n');
   const found = text.match(pattern)?.[1];
   return found && kind.read(oneLine(found));
 }
@@ -72,4 +75,4 @@ export const casedProse = patternWith('u');
 /** Sees the line ends, and capitals matter. */
 export const lines = patternWith('mu');
 
-export const NUMBER = String.raw`(?: ?(?:number|num|nbr|no|id|i\.d\.?(?: number)?|#))`;
+export const NUMBER = String.raw`(?: ?(?:number|num|nbr|no|i\.?d\.?(?: number| no)?|#))`;

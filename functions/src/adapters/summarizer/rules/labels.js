@@ -4,12 +4,15 @@ import { isFormWording } from './values.js';
 
 const { raw } = String;
 const MIN_CONFIDENCE = 45;
+const FINE_PRINT_SIZE = 14;
 const MAX_WRAPPED_LINES = 3;
 
 /** Words that make a longer label of the one that they precede, as in "Due Date". */
 const QUALIFIER = 'Date of|Patient|Due|Birth|Order|Member|Group|Account|Invoice|Service|Our|Your';
-const OPENS_PHRASE = raw`(?:^\W*(?:\d{1,2}[a-z]?[,)]? |[a-z][.)]? )?|(?<=(?:^| )\d{1,2}[a-z]?\. ))`;
+const OPENS_PHRASE = raw`(?:^\W*(?:\d{1,2}[a-z]?[,)]? |[a-z][.)]? |[a-z]{3,} ?/ ?)?|(?<=(?:^| )\d{1,2}[a-z]?\. ))`;
 const FOLLOWS_A_VALUE = raw`(?:(?<=[:\d|].* )(?<!(?:${QUALIFIER}) )|(?<=[[(]))`;
+/** A hint or a second word for the same box, as in "Born (MM/DD)" and "Date/Time". */
+const LABEL_TAIL = raw`(?: ?\([^)\d]*(?:\d\d)?\)| ?/ ?[a-z]+(?= ?:|$))`;
 const ANY_LABEL = /^\p{L}[\p{L} .'/#()-]{0,34}:(\s|$)/u;
 const NEXT_LABEL = new RegExp(
   raw`\s(\|\s|((${QUALIFIER}|${QUALIFIER.toUpperCase()}) )?\p{Lu}[\p{L}.'/-]*( (#|ID|No\.?))?:(\s|$))`,
@@ -18,7 +21,7 @@ const NEXT_LABEL = new RegExp(
 
 /** A label opens its phrase, or else it has a colon or a number sign to show what it is. */
 export function compileLabel(wording) {
-  const label = raw`(?:${wording.replaceAll(' of ', ' [oq0][ft] ')})(?![a-z]|'s)(?: ?\([^)\d]*(?:\d\d)?\))?`;
+  const label = raw`(?:${wording.replaceAll(' of ', ' [oq0][ft] ')})(?![a-z]|'s)${LABEL_TAIL}?`;
   const separator = raw`[\s.:;,'#|=–—-]*`;
   return new RegExp(
     `(?:${OPENS_PHRASE}${label}|${FOLLOWS_A_VALUE}${label}(?= ?[:#]))${separator}`,
@@ -53,13 +56,17 @@ function beneath(page, label) {
 function wrappedLines(page, line, room = MAX_WRAPPED_LINES) {
   const next = room > 0 && nextLine(page, line);
   if (!next || isLabel(page, next) || isHeading(next) || /^\d[.)] /.test(next.text)) return [];
+  const isNewParagraph = next.top - line.bottom > 1.6 * line.size;
   const isUnfinished = /(,|\b(and|or|of|for|with|to|the|in|by|an?))$/.test(line.text);
-  if (!isUnfinished && !/^[\p{Ll}(]/u.test(next.text)) return [];
+  if (!isUnfinished && (isNewParagraph || !/^[\p{Ll}(]/u.test(next.text))) return [];
   return [next.text, ...wrappedLines(page, next, room - 1)];
 }
 
+/** Tiny capitals are a form's own captions, never what was filled in. */
+const isCaption = ({ text, size }) => size < FINE_PRINT_SIZE && isShouted(text);
+
 function readFrom(page, phrase, start, kind) {
-  if (kind.isWordy && phrase.confidence < MIN_CONFIDENCE) return undefined;
+  if (kind.isWordy && (phrase.confidence < MIN_CONFIDENCE || isCaption(phrase))) return undefined;
   const rest = phrase.text.slice(start).replace(/^[:|#"'] ?/, '');
   const own = upToNextLabel(rest);
   const wrapped = kind.wraps && own === rest ? wrappedLines(page, phrase) : [];
@@ -118,6 +125,7 @@ export function labelledValues(page, label, kind) {
 export function labelledPairs(page) {
   return page.phrases
     .filter((phrase) => phrase.confidence >= 85 && ANY_LABEL.test(phrase.text))
+    .filter((phrase) => wrappedLines(page, phrase).length === 0)
     .flatMap((phrase) => {
       const [label] = phrase.text.split(':');
       const right = toTheRight(page, phrase);

@@ -10,6 +10,10 @@ const PARTY = raw`${PARTY_WORD}(?: (?:(?:of|the|&|de) )*${PARTY_WORD}){0,7}(?:, 
 const BETWEEN = '(?:[Bb]etween|BETWEEN|among|(?:into|made) by(?! and)):? (?:the )?';
 const MOMENT = `${DATE}(?:,? (?:at )?${TIME})?`;
 
+const plainDate = field('Date', date, ['date']);
+/** A notice sets a hearing out as "Date:" over "Time:". */
+const dateOverTime = (page) => /^date:.*\ntime:/im.test(page.text) && plainDate.find([page]);
+
 export const CONTRACT = {
   firstParty: field(
     'Party',
@@ -48,6 +52,7 @@ export const CONTRACT = {
     money,
     listOf`(monthly |base )?rent`,
     prose`\brent\b[^.$]{0,60}(?=\$)(${MONEY})`,
+    prose`\brent\b[^$]{0,80}(?=\$)(${MONEY}) (?:per|a|each) month`,
   ),
   deposit: field(
     'Deposit',
@@ -88,6 +93,7 @@ export const LEGAL = {
     'Appearance',
     moment,
     listOf`(hearing|trial|deposition|court|appearance) date( (and|&) time)?, date (and|&) time, hearing`,
+    dateOverTime,
     prose`\b(?:hearing|heard|appear|trial|deposition|conference)\b.{0,160}?\b(?:on|for):? (?:\w+day,? )?(${MOMENT})`,
   ),
   deadline: field(

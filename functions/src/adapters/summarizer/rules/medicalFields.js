@@ -1,22 +1,35 @@
 import { casedProse, field, KINDS, lines, NUMBER, prose } from './fieldKinds.js';
-import { listOf } from './text.js';
+import { namedInBanner, namedUnder } from './people.js';
+import { anyOf, isCapitalized, listOf, wordCount } from './text.js';
 import { CREDENTIALS, DATE, PERSON } from './values.js';
 
-const { count, date, identifier, moment, name, person, words } = KINDS;
+const { count, date, identifier, moment, name, patient, person, words } = KINDS;
 const CLINICIAN = '(physician|provider|doctor|clinician|practitioner|dentist|md)';
 const STRENGTH = String.raw`\d[\d.,/-]* ?(?:mg|MG|mcg|MCG|g|mL|ml|ML|units?|IU|mEq|%)(?![a-z]|/d[lL])`;
 const DOSING_VERB = '(?:Take|Apply|Inject|Inhale|Instill|Give|Use|TAKE) ';
 const namedClinician = lines`^(?:.*(?: by|:) )?(${PERSON}?${CREDENTIALS})`;
+const signingClinician = casedProse`(?:Sincerely|[Rr]egards|truly|Respectfully)[,.]? (${PERSON}?${CREDENTIALS})`;
+const clinicianOnForm = namedUnder(/prescriber|provider|physician/i);
 const DRUG_LINE = lines`^(?:R[xX]\W* |\d[.)] )?(?!${DOSING_VERB})(\p{Lu}[\p{L}/-]{3,}(?: [\p{L}()/-]+){0,3} ${STRENGTH}.*)`;
 
 const drugLines = (page) => page.phrases.flatMap(({ text }) => text.match(DRUG_LINE)?.[1] ?? []);
 
+const LAB_TEST = anyOf`panel, (lipid|metabolic|thyroid) profile, blood count, cbc, cmp, bmp, urinalysis, culture`;
+const labTests = (page) =>
+  page.phrases
+    .map(({ text }) => text.replace(/^[\W\d]+|:$/g, ''))
+    .filter((text) => LAB_TEST.test(text) && isCapitalized(text))
+    .filter((text) => wordCount(text) <= 6 && !text.includes(':'));
+
 export const MEDICAL = {
   patient: field(
     'Patient',
-    person,
+    patient,
     listOf`(patient|pt\.?)('?s)? (full |legal )?name, name of patient, patient|pt,
-      (member|client|resident)( name)?, (full )?name, patient (information|details)$`,
+      (member|client|resident)( name)?`,
+    namedUnder(/patient|member|^$/i),
+    listOf`patient (information|details)$`,
+    namedInBanner,
     casedProse`\b(?:RE|Re|Regarding|Subject): (?:[\w ]*[Rr]eferral(?: for| of|:| -)? |[Pp]atient:? )?(${PERSON}),? \(?(?:DOB|D\.O\.B|[Dd]ate of [Bb]irth|born)`,
     casedProse`\b(?:referring|refer|seeing|see|evaluate|saw|[Pp]atient,?) (?:(?:my|our|your) patient,? )?(?!Dr)(${PERSON})`,
     lines`^(${PERSON}?),? \(?(?:MRN|DOB)\b`,
@@ -37,16 +50,18 @@ export const MEDICAL = {
   provider: field(
     'Provider',
     person,
+    clinicianOnForm,
     listOf`(attending|ordering|treating|rendering|requesting)( ${CLINICIAN})?, ${CLINICIAN}('s)?( name)?,
       (ordered|seen|(electronically )?signed|dictated|read) by, pathologist|radiologist|surgeon|author`,
     casedProse`[Ss]igned by (${PERSON}.{0,8})`,
+    signingClinician,
     namedClinician,
   ),
   serviceDate: field(
     'Date of service',
     date,
     listOf`date of (service|visit|exam|examination|study|procedure|surgery|encounter|collection),
-      (service|visit|exam|study|procedure|encounter|collection|arrival) date, dos, (date )?(collected|performed)( on)?`,
+      (service|visit|exam|study|procedure|encounter|collection|arrival) date, dos, (date )?(collected|performed)( on)?, (procedure|visit)(?=:)`,
   ),
   admitted: field(
     'Admitted',
@@ -63,6 +78,7 @@ export const MEDICAL = {
     words,
     listOf`(exam|study|procedure|operation)( type| performed| name)?(?= ?:), tests? (ordered|requested)`,
   ),
+  tests: field('Tests', words, (page) => [...new Set(labTests(page))].join('; ')),
   accession: field('Accession number', identifier, listOf`accession${NUMBER}?, specimen${NUMBER}`),
   complaint: field(
     'Reason for visit',
@@ -72,6 +88,8 @@ export const MEDICAL = {
   diagnosis: field(
     'Diagnosis',
     words,
+    // A pathologist names the specimen first, as in "COLON, BIOPSY:", and the finding under it.
+    lines`^(?:\w+ )?(?:Diagnosis|DIAGNOSIS):?\n+.*,.*:\n(.+(?:\n\p{Ll}.*)*)`,
     listOf`(final|discharge|primary|principal)( pathologic)? (diagnos[ie]s|dx), (\w+ )?diagnos[ie]s( codes?| ?/ ?icd.?10)?, dx, icd.?10( codes?)?`,
   ),
   impression: field(
@@ -88,7 +106,7 @@ export const MEDICAL = {
   memberId: field(
     'Member ID',
     identifier,
-    listOf`(member|subscriber|insured('?s)?|insurance|medicare|medicaid)${NUMBER}+`,
+    listOf`(member|subscriber|insured('?s)?|insurance|medicare|medicaid)${NUMBER}+, ^(id|identification) ?(number|no|#)`,
   ),
   group: field('Group number', identifier, listOf`group${NUMBER}`),
   authorization: field(
@@ -101,8 +119,9 @@ export const MEDICAL = {
     'Referred by',
     name,
     listOf`(referring|requesting) ${CLINICIAN}('s)?( name)?, referred by|referral from|referrer, pcp|(primary care|ordering) ${CLINICIAN}`,
-    casedProse`(?:Sincerely|[Rr]egards|truly|Respectfully)[,.]? (${PERSON}?${CREDENTIALS})`,
-    listOf`${CLINICIAN}( name)?, (electronically )?signed by`,
+    namedUnder(/referring|requesting/i),
+    signingClinician,
+    listOf`${CLINICIAN}( name| signature)?, (electronically )?signed by`,
   ),
   referredTo: field(
     'Referred to',
@@ -154,6 +173,7 @@ export const MEDICAL = {
   prescriber: field(
     'Prescriber',
     person,
+    clinicianOnForm,
     listOf`prescriber('s)?( name)?, prescribing ${CLINICIAN}, (prescribed|written|(electronically )?signed) by, ${CLINICIAN}( name)?`,
     namedClinician,
   ),

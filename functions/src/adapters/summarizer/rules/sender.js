@@ -1,8 +1,8 @@
 import { isNextLine, nextLine, sharesRow } from '../ocr/layout.js';
 import { casedProse, field, KINDS, lines } from './fieldKinds.js';
 import { anyOf, essenceOf, listOf, wordCount } from './text.js';
-import { bodySize, headlinesOf } from './title.js';
-import { CREDENTIALS, name as readName, PERSON, STREET } from './values.js';
+import { bodySize, findTitle, headlinesOf } from './title.js';
+import { CREDENTIALS, name as readName, person as readPerson, PERSON, STREET } from './values.js';
 
 const LETTERHEAD_DEPTH = 0.2;
 const CONVINCING_SCORE = 2;
@@ -80,6 +80,18 @@ function letterhead(page, title) {
   });
   const [best] = candidates.sort((a, b) => b.score - a.score);
   return best?.score >= CONVINCING_SCORE ? best.name : undefined;
+}
+
+/** The person whose name and address stand under the letterhead, as for a window envelope. */
+export function findAddressee(page) {
+  const sender = letterhead(page, findTitle(page));
+  if (!sender) return undefined;
+  return page.phrases
+    .filter((line) => line.top < page.height / 3 && !ORGANIZATION.test(line.text))
+    .filter((line) => /^(\d+ \w+ \w|p\.?o\.? box)/i.test(nextLine(page, line)?.text))
+    .filter(({ text }) => essenceOf(readPerson(text) ?? '') === essenceOf(text))
+    .map(({ text }) => readPerson(text))
+    .find((name) => name && !essenceOf(sender).includes(essenceOf(name)));
 }
 
 /** A name over an address further down, as at the foot of a form. */

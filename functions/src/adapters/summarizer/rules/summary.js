@@ -2,9 +2,11 @@ import { MAX_SUMMARY_LENGTH } from '@faxwren/domain/triage.js';
 import { anyOf, capitalize, sentenceCase, sentencesOf, shorten, wordCount } from './text.js';
 
 const TOO_SHORT = 16;
-const BOILERPLATE = anyOf`confidential\w*, intended recipient, in error, privileged, prohibited, any questions, all rights`;
+const BOILERPLATE = anyOf`confidential\w*, intended recipient, in error, privileged, prohibited, any questions, all rights,
+  finds you well, thank you for (choosing|your business), right to appeal, member fdic`;
 
-const FORM_ITEM = /^\d+\W+[A-Z]{3}|: /;
+const FORM_ITEM = /^\d+\W+[A-Z]{3}|: |^(Dear|To [Ww]hom) /;
+const BROKEN_OFF = / (\w|the|of|and)$|[,:]$|: \S+:/;
 
 /** The text with its values filled in, or nothing if one of them is missing. */
 const given = (strings, ...values) =>
@@ -30,10 +32,10 @@ function openingSentence(page) {
     .flatMap((column) => {
       const lines = column.split('\n');
       const start = lines.findIndex(opensProse);
-      return start < 0 ? [] : sentencesOf(lines.slice(start).join(' '))[0];
+      return start < 0 ? [] : sentencesOf(lines.slice(start).join(' ')).slice(0, 2);
     })
     .filter((text) => !text.split(' ').some((word) => doubtful.includes(word)))
-    .find((text) => isProse(text) && !BOILERPLATE.test(text) && !/ (\w|the|of|and)$|,$/.test(text));
+    .find((text) => isProse(text) && !BOILERPLATE.test(text) && !BROKEN_OFF.test(text));
 }
 
 /** All there is to say of a page with no sentences and no known fields, such as a table. */
@@ -44,6 +46,23 @@ const firstLines = (page, title) =>
     .slice(0, 3)
     .map(({ text }) => sentence(text))
     .join(' ');
+
+/** What a medical record is, where it has no title to say so. */
+const RECORD_KINDS = [
+  ['Lab results', /reference (range|interval)/i],
+  ['Imaging report', /\b(mri|ct|x-ray|ultrasound|radiolog\w+)\b.*\bfindings\b.*\bimpression/is],
+  ['Clinical letter', /^dear (dr|doctor)/im],
+  ['Visit note', /chief complaint|present illness|subjective/i],
+];
+const kindOfRecord = (text) =>
+  RECORD_KINDS.find(([, sign]) => sign.test(text))?.[0] ?? 'Medical record';
+
+const mainSum = (facts) =>
+  given`Net pay ${facts.netPay}` ||
+  given`Amount due ${facts.amountDue}` ||
+  given`Premium ${facts.premium}` ||
+  given`Balance ${facts.balance}` ||
+  given`Total ${facts.total}`;
 
 // An Inbox row shows only the first words, so each opens with what matters most.
 const SENTENCES = {
@@ -56,17 +75,17 @@ const SENTENCES = {
     sentence(facts.reason ?? facts.diagnosis ?? opening),
     sentence(given`Referred by ${facts.referredBy}`),
   ],
-  medical_record: (facts, { title = 'Medical record', opening }) => [
+  medical_record: (facts, { text, title = kindOfRecord(text), opening }) => [
     sentence(
       title,
       given` for ${facts.patient}`,
       given`, ${facts.discharged ?? facts.serviceDate ?? facts.date}`,
     ),
-    sentence(facts.exam),
+    sentence(facts.exam ?? facts.tests),
     sentence(
       given`Diagnosis: ${facts.diagnosis}` ||
         given`Impression: ${facts.impression}` ||
-        (facts.complaint ?? opening),
+        (facts.complaint ?? (facts.tests ? '' : opening)),
     ),
   ],
   prescription: (facts, { title }) => [
@@ -89,7 +108,9 @@ const SENTENCES = {
       given` for ${facts.amountDue ?? facts.total}`,
       given`, due ${facts.dueDate}` || given`, dated ${facts.date}`,
     ),
-    sentence(given`Billed to ${facts.billedTo}`),
+    sentence(
+      given`Patient ${facts.patient}` || given`Billed to ${facts.billedTo ?? facts.addressee}`,
+    ),
     sentence(given`For ${facts.property}`),
   ],
   contract: (facts, { title = 'Agreement', opening }) => [
@@ -117,19 +138,24 @@ const SENTENCES = {
     title &&
       sentence(
         title,
-        given` for ${facts.patient ?? facts.employee ?? facts.insured ?? facts.borrower}`,
-        given`, ${facts.date}`,
+        /order/i.test(title) ? given` ${facts.purchaseOrder}` : '',
+        given` for ${facts.patient ?? facts.employee ?? facts.insured ?? facts.borrower ?? facts.addressee}`,
+        given`, ${facts.date ?? facts.period}`,
       ),
     sentence(facts.subject?.toLowerCase().includes(title?.toLowerCase()) ? '' : facts.subject),
-    sentence(opening),
+    sentence(mainSum(facts), mainSum(facts) && given` by ${facts.dueDate}`),
+    // The only sentences on a statement are advertising and small print.
+    sentence(title && (mainSum(facts) || /statement$/i.test(title)) ? '' : opening),
   ],
 };
 
 /** A few plain sentences, built only from what was found on the pages. */
 export function writeSummary({ category, title, facts, message, pages }) {
-  const fitsCategory = title && [category, null].includes(title.category);
+  const fitsCategory =
+    title && ([category, null].includes(title.category) || /statement$/i.test(title.text));
   const sentences = SENTENCES[category](facts, {
     title: fitsCategory ? sentenceCase(title.text) : undefined,
+    text: pages[0].text,
     opening: message ?? openingSentence(pages[0]),
   });
   const written = sentences.filter(Boolean).join(' ');

@@ -49,6 +49,7 @@ export function nameCase(name) {
 }
 
 export function sentenceCase(heading) {
+  if (!isCapitalized(heading)) return capitalize(heading);
   const keepsCase = (word) =>
     isShouted(heading) ? isAbbreviation(word) : /\p{L}\p{Lu}/u.test(word) || /\d/.test(word);
   const words = heading.split(' ').map((word) => (keepsCase(word) ? word : word.toLowerCase()));
@@ -58,4 +59,7 @@ export function sentenceCase(heading) {
 const SENTENCE_END =
   /(?<!\b(?:Dr|Mr|Mrs|Ms|St|No|Inc|Co|Ltd|vs?|[A-Z]|[ap]\.m))[.!?]\s+(?=[A-Z\d])/;
 
-export const sentencesOf = (text) => oneLine(text).split(SENTENCE_END);
+// At standard resolution, OCR reads many a full stop as a comma.
+const MISREAD_STOP = /,(?= (?:The|This|We|You|Your|Please|If|He|She|It|There|No) \p{Ll})/gu;
+
+export const sentencesOf = (text) => oneLine(text).replace(MISREAD_STOP, '.').split(SENTENCE_END);

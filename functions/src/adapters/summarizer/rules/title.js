@@ -24,12 +24,12 @@ const TITLES = [
     anyOf`claim form, explanation of benefits, (bank|earnings|tax|income|consolidated|card) statement,
       pay ?(stub|slip), form (w-?\d|\d{3,4}), tax return, application, purchase order, quote, quotation,
       estimate, packing (slip|list), bill of lading, certificate, agenda, minutes, newsletter, resume,
-      time ?sheet, verification, (records?|information) (request|release), (request for|release of) (\w+ ){0,2}(records|information),
+      time ?sheet, policy declarations?, closing disclosure, verification, (records?|information) (request|release), (request for|release of) (\w+ ){0,2}(records|information),
       authorization (to|for) (release|disclos\w+|use), driver'?s? license`,
   ],
   [
     'invoice',
-    anyOf`invoice, receipt, bill(?! to), (billing|patient) statement,
+    anyOf`(?<!not an )invoice, receipt, (?<!not a )bill(?! to), (billing|patient|mortgage) statement,
       past due notice, credit (memo|note), folio, payment (reminder|request)`,
   ],
   [

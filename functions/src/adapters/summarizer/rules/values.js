@@ -56,18 +56,23 @@ export const date = (text) => dateAtStart(withoutWeekday(text))?.replace(/["'%°
 const momentAtStart = startOf(`${DATE}(?:,? (?:at )?${TIME})?`);
 export const moment = (text) => momentAtStart(withoutWeekday(text));
 
-export const period = startOf(`(?:${DATE}|${MONTH} ${DAY}) ?(?:[–—-]+|to|through|thru) ?${DATE}`);
+export const PERIOD = `(?:${DATE}|${MONTH} ${DAY}) ?(?:[–—-]+|to|through|thru) ?${DATE}`;
+const periodAtStart = startOf(PERIOD);
+export const period = (text) => periodAtStart(text.replace(/^from:? /i, ''));
 
+const BEFORE_A_SUM = /^(is |of )?\(?(usd|cad|us)?\)?:? ?/i;
+// OCR often reads "$2,071.00" as "$2, 071. 00", which must not become "$2".
+const GAP_IN_A_SUM = /(?<=^[$€£ ]*[\d, ]*\d[,.]) (?=\d{2,3}\b[\d\W]*$)/g;
 const moneyAtStart = startOf(MONEY);
 export const money = (text) =>
-  moneyAtStart(text.replace(/^(is |of )?\(?(usd|cad|us)?\)?:? ?/i, ''))?.replace(' ', '');
+  moneyAtStart(text.replace(BEFORE_A_SUM, '').replace(GAP_IN_A_SUM, ''))?.replace(' ', '');
 
 export const count = startOf(
   raw`(?:\d{1,4}(?![\d/-])(?: ?(?:tablets?|tabs?|capsules?|caps?|ml|g|pens?|vials?|inhalers?)\b)?|none|zero|prn)(?! ?[a-z]+\b(?!:))`,
 );
 
 const codeAtStart = startOf(
-  raw`(?:[A-Z]{1,4} (?=\d))?\w(?:[\w:/.–-]*\w)?(?: [A-Z]{2} \d+| \d{3,6}\b(?![/.-]))*`,
+  raw`(?:[A-Z]{1,4} (?=\d)|(?:[Xx*]{4} ?)+)?\w(?:[\w:/.–-]*\w)?(?: [A-Z]{2} \d+| \d{3,6}\b(?![/.-]))*`,
   '',
 );
 export function identifier(text) {
@@ -83,6 +88,14 @@ export function person(text) {
   const candidate = before(text, FORM_WORD);
   const found = qualifiedPersonAtStart(candidate) ?? personAtStart(candidate);
   return found && !/^(last|first)\b/i.test(found) ? nameCase(trimEnd(found)) : undefined;
+}
+
+const CLINICIAN = new RegExp(`^Dr\\b|${CREDENTIALS}`);
+
+/** A weak label such as "Name" or "Re" may be followed by the doctor instead. */
+export function patient(text) {
+  const found = person(text);
+  return CLINICIAN.test(found) ? undefined : found;
 }
 
 const END_OF_NAME = / [(|<–—-] ?|,? #?\d{2}|, an? | \S+@| (phone|tel|fax|npi|dob)\b/i;
