@@ -18,8 +18,14 @@ export function createFakeBilling(consoleUrl, auth) {
   }
 
   return {
-    getProducts: async () =>
-      PRODUCTS.map(({ id, priceCents }) => ({ productId: id, price: formatMoney(priceCents) })),
+    async getProducts() {
+      const renewal = await askStore('renewal');
+      return PRODUCTS.map(({ id, priceCents }) => ({
+        productId: id,
+        price: formatMoney(priceCents),
+        renews: id === renewal.productId,
+      }));
+    },
     purchase: (productId) => askStore('purchase', { productId }),
     restore: () => askStore('restore'),
   };

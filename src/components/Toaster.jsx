@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useIsWide } from '../hooks/useIsWide';
@@ -19,8 +19,11 @@ const ICONS = {
 function renderToast({ type, text1, isVisible, hide, props: { action } }) {
   if (!isVisible) return null;
   return (
-    <View
+    <Pressable
       role="alert"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => hide()}
       className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-3xl border border-chromeRaised bg-chrome px-4"
     >
       <Icon size={20} {...ICONS[type]} />
@@ -37,7 +40,7 @@ function renderToast({ type, text1, isVisible, hide, props: { action } }) {
           }}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 

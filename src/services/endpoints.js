@@ -1,5 +1,6 @@
+import { selectIsOnline } from '../features/Connection/connectionSlice';
 import { selectUid } from '../features/Session/sessionSlice';
-import { describeError, withTimeout } from '../utils/errors';
+import { AppError, describeError, withTimeout } from '../utils/errors';
 import { api } from './api';
 
 const RELISTEN_MS = 5000;
@@ -53,7 +54,11 @@ function live(method, targetOf) {
     ports.database[method](targetOf(arg, uid), onValue, onError);
 
   return {
-    ...portCall((ports, arg, { uid }) => firstValue(listener(ports, arg, uid))),
+    ...portCall((ports, arg, { uid, getState }) => {
+      // Offline, Firestore would keep a skeleton up until the timeout.
+      if (!selectIsOnline(getState())) throw new AppError('network');
+      return firstValue(listener(ports, arg, uid));
+    }),
     keepUnusedDataFor: LINGER_SECONDS,
     async onCacheEntryAdded(arg, { extra, dispatch, getState, getCacheEntry, cacheEntryRemoved }) {
       const uid = selectUid(getState());

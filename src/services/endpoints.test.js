@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createFakeDatabase } from '../../tests/phone/support/fakeDatabase';
 import { TIMEOUT_MS } from '../constants/timing';
+import { connectionChanged, connectionSlice } from '../features/Connection/connectionSlice';
 import { sessionSlice, signedIn } from '../features/Session/sessionSlice';
 import { AppError } from '../utils/errors';
 import { api } from './api';
@@ -13,13 +14,14 @@ const { note, broken } = api.injectEndpoints({
   }),
 }).endpoints;
 
-function watchNote(database) {
+function watchNote(database, { isOnline = true } = {}) {
   const store = configureStore({
-    reducer: combineSlices(api, sessionSlice),
+    reducer: combineSlices(api, connectionSlice, sessionSlice),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: { database } } }).concat(api.middleware),
   });
   store.dispatch(signedIn({ uid: 'dana' }));
+  store.dispatch(connectionChanged(isOnline));
   const { unsubscribe } = store.dispatch(note.initiate());
   return { store, unsubscribe, current: () => note.select()(store.getState()) };
 }
@@ -66,6 +68,17 @@ test('a silent database times out', async () => {
   expect(current().isLoading).toBe(true);
   await pass(1);
   expect(current().error.code).toBe('timeout');
+});
+
+test('offline, it says so at once, and fills in when the database answers', async () => {
+  const watchDoc = jest.fn(() => () => {});
+  const { current } = watchNote({ watchDoc }, { isOnline: false });
+  await pass();
+  expect(current().error.code).toBe('network');
+
+  const [, onValue] = watchDoc.mock.lastCall;
+  onValue({ text: 'first' });
+  expect(current()).toMatchObject({ isError: false, data: { text: 'first' } });
 });
 
 test("a library's own words never reach a screen", async () => {

@@ -35,6 +35,29 @@ test('a failed, canceled or unconfirmed purchase costs nothing extra', async ({
   await expect(page.getByRole('group', { name: 'Credits $10.00' })).toBeVisible();
 });
 
+test('a downgrade waits for the renewal, says so on a later visit, and can be undone', async ({
+  page,
+  signIn,
+  stack,
+}) => {
+  const { uid: buyer } = await signIn({ plan: 'hipaa' });
+  const press = (name) => page.getByRole('button', { name }).click();
+  const notice = page.getByText(/You move to the Paid plan on \w+ \d+/);
+  await stack.post('/store/purchase', { buyer, productId: 'plan_hipaa' });
+  await page.getByRole('link', { name: 'Account' }).click();
+  await press(/^Plans$/);
+  await press('Restore purchases');
+  await expect(page.getByText('Paid until')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Paid plan' }).click();
+  await press('Switch · $12.99 a month');
+  await expect(notice).toBeVisible();
+  await page.reload();
+  await expect(notice).toBeVisible();
+  await press('Keep it · $29.99 a month');
+  await expect(notice).toBeHidden();
+});
+
 test('a subscriber orders a number, and keeps it by subscribing again', async ({
   page,
   signIn,

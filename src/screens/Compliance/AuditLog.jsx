@@ -27,7 +27,7 @@ function EventRow({ action, actor, at, ip, faxId }) {
       icon={ACTOR_ICONS[actor]}
       tone={WORTH_A_LOOK.test(action) ? 'warning' : 'neutral'}
       title={t(`actions.${action}`, { defaultValue: action })}
-      subtitle={joinDetails(formatDateTime(at), t(`actors.${actor}`), ip, fax)}
+      subtitle={`${formatDateTime(at)}\n${joinDetails(t(`actors.${actor}`), ip, fax)}`}
     />
   );
 }

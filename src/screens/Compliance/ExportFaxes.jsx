@@ -24,13 +24,14 @@ function PartRow({
   const { t } = useTranslation('compliance');
   const [download, { isLoading, isSuccess }] = useToastedMutation(useExportFaxesMutation());
   const title = total === 1 ? t('export.all') : t('export.part', { number, total });
+  const size = joinDetails(t('export.faxes', { count: faxCount }), formatBytes(byteCount));
   const dates = [...new Set([oldestAt, newestAt].map(formatDate))].join(' – ');
   return (
     <SettingRow
       icon={isSuccess ? 'checkmark' : 'folder-outline'}
       tone={isSuccess ? 'success' : 'neutral'}
       title={title}
-      subtitle={joinDetails(t('export.faxes', { count: faxCount }), formatBytes(byteCount), dates)}
+      subtitle={`${size}\n${dates}`}
       trailing={
         <TextButton
           label={t('export.download')}

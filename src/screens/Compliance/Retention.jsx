@@ -62,7 +62,7 @@ export function Retention({ navigation }) {
   const { change, isBusy } = useChangeRetention();
   const [picked, setPicked] = useState(null);
   const { plan, retentionDays } = query.data ?? {};
-  const choices = plan ? [...PLANS[plan].retentionDays].sort((a, b) => a - b) : [];
+  const choices = plan ? [...PLANS[plan].retentionDays].sort((a, b) => b - a) : [];
   const days = picked ?? retentionDays;
   const openPlans = () =>
     navigation.navigate('Plans', { plan: plan === 'free' ? 'paid' : 'hipaa' });

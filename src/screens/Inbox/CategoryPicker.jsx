@@ -2,15 +2,15 @@ import { CATEGORIES } from '@faxwren/domain/triage.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, Chip, Icon, Spinner, Touchable } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useCorrectCategoryMutation } from '../../services/Inbox/inboxApi';
-import { succeeds } from '../../utils/succeeds';
 import { CATEGORY_LOOKS, lookOf } from './faxLooks';
 
 /** The fax's category chip, which opens the list to correct it from. */
 export function CategoryPicker({ fax }) {
   const { t } = useTranslation('inbox');
   const [isOpen, setOpen] = useState(false);
-  const [correctCategory, { isLoading }] = useCorrectCategoryMutation();
+  const [correctCategory, { isLoading }] = useToastedMutation(useCorrectCategoryMutation());
   const label = fax.category ? t(`categories.${fax.category}`) : t('fax.noCategory');
   return (
     <>
@@ -34,7 +34,7 @@ export function CategoryPicker({ fax }) {
           role: 'radio',
           'aria-checked': category === fax.category,
           trailing: category === fax.category && <Icon name="checkmark" tone="link" />,
-          onPress: () => succeeds(correctCategory({ faxId: fax.id, category })),
+          onPress: () => correctCategory({ faxId: fax.id, category }),
         }))}
       />
     </>

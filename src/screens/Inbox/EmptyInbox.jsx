@@ -30,12 +30,14 @@ export function EmptyInbox({ account, filters, isOffline }) {
   const action = filters.isNarrowed
     ? { variant: 'secondary', onPress: filters.clear }
     : leadsTo && { onPress: () => navigation.navigate(leadsTo) };
+  const send = { label: t('sendFax'), onPress: () => navigation.navigate('SendSources') };
   return (
     <EmptyState
       {...look}
       title={t(`empty.${reason}.title`)}
       message={t(`empty.${reason}.message`)}
       action={action && { ...action, label: t(`empty.${reason}.action`) }}
+      otherAction={!filters.isNarrowed && send}
     />
   );
 }

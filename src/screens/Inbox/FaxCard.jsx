@@ -2,16 +2,16 @@ import { canSummarizeAgain } from '@faxwren/domain/triage.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DashedRule, IconBadge, Spinner, Text, TextButton } from '../../components';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useSummarizeAgainMutation } from '../../services/Inbox/inboxApi';
 import { formatDateTime, joinDetails } from '../../utils/format';
-import { succeeds } from '../../utils/succeeds';
 import { CategoryPicker } from './CategoryPicker';
 import { lookOf, senderOf } from './faxLooks';
 import { KeyFields } from './KeyFields';
 
 function MissingSummary({ fax }) {
   const { t } = useTranslation('inbox');
-  const [summarizeAgain, { isLoading }] = useSummarizeAgainMutation();
+  const [summarizeAgain, { isLoading }] = useToastedMutation(useSummarizeAgainMutation());
   return (
     <Card inset role="status" aria-live="polite" className="flex-row items-center gap-3">
       {fax.triageStatus === 'pending' && <Spinner aria-hidden />}
@@ -27,7 +27,7 @@ function MissingSummary({ fax }) {
         <TextButton
           label={t('tryAgain')}
           busy={isLoading}
-          onPress={() => succeeds(summarizeAgain({ faxId: fax.id }))}
+          onPress={() => summarizeAgain({ faxId: fax.id })}
         />
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
+import { Card, FaxIdRow, Notice, ValueRow } from '../../components';
+import { formatDate, formatZonedDateTime } from '../../utils/format';
 import { FaxCard } from './FaxCard';
 import { FaxPages } from './FaxPages';
 
@@ -19,6 +20,11 @@ export function FaxContent({ fax }) {
       )}
       <FaxCard fax={fax} />
       {fax.pageCount > 0 && <FaxPages fax={fax} />}
+      <Card className="py-3">
+        <ValueRow label={t('fax.receivedAt')} value={formatZonedDateTime(fax.createdAt)} />
+        <ValueRow label={t('keptUntil')} value={formatDate(fax.purgeAt)} />
+        <FaxIdRow id={fax.id} />
+      </Card>
     </>
   );
 }

@@ -1,35 +1,19 @@
 import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import { CATEGORIES } from '@faxwren/domain/triage.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Field, Hero, IconButton, Pill, PillRow, Text } from '../../components';
-import { useCopy } from '../../hooks/useCopy';
+import { Field, FigureHero, Pill, PillRow } from '../../components';
 import { formatUnreadCount, useUnreadCount } from '../../services/Inbox/useUnreadCount';
 
 const MAX_SEARCH_LENGTH = 100;
 
 export function NumberHero({ number }) {
   const { t } = useTranslation('inbox');
-  const copy = useCopy();
-  const shown = formatFaxNumber(number);
   return (
-    <Hero>
-      <Text variant="caption" weight="medium" tone="onBrand">
-        {t('yourNumber')}
-      </Text>
-      <View className="-my-1.5 flex-row items-center">
-        <Text variant="title" tone="onBrand" className="shrink" selectable>
-          {shown}
-        </Text>
-        <IconButton
-          icon="copy-outline"
-          size={20}
-          tone="onBrand"
-          label={t('copyNumber')}
-          onPress={() => copy(shown)}
-        />
-      </View>
-    </Hero>
+    <FigureHero
+      label={t('yourNumber')}
+      figure={formatFaxNumber(number)}
+      copyLabel={t('copyNumber')}
+    />
   );
 }
 

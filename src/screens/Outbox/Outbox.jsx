@@ -40,7 +40,7 @@ export function Outbox({ navigation }) {
         icon: 'paper-plane-outline',
         title: t('empty.title'),
         message: t('empty.message'),
-        action: { label: t('empty.action'), onPress: () => navigation.navigate('SendSources') },
+        action: { label: t('sendFax'), onPress: () => navigation.navigate('SendSources') },
       };
 
   return (

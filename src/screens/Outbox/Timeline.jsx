@@ -2,13 +2,13 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, IconBadge, Text } from '../../components';
-import { formatDate, formatTime } from '../../utils/format';
+import { formatDate, formatTime, joinDetails } from '../../utils/format';
 import { timelineOf } from './timelineOf';
 
 export function Timeline({ fax, attempts }) {
   const { t } = useTranslation('outbox');
   const steps = timelineOf(fax, attempts);
-  const spansDays = !isSameDay(steps[0].at, steps.at(-1).at);
+  const spansDays = steps.some(({ at }) => at && !isSameDay(at, steps[0].at));
   return (
     <Card role="list" aria-label={t('timeline.title')}>
       {steps.map(({ tone, icon, at, title, detail }, index) => {
@@ -20,23 +20,20 @@ export function Timeline({ fax, attempts }) {
               {!isLast && <View className="w-0.5 flex-1 bg-sunken" />}
             </View>
             <View className={`flex-1 ${isLast ? '' : 'pb-3.5'}`}>
-              <Text variant="strong">{title}</Text>
-              <Text variant="caption" tone="muted">
-                {detail}
-              </Text>
-            </View>
-            {at && (
-              <View className="items-end pt-0.5">
-                <Text variant="caption" tone="muted">
-                  {formatTime(at)}
+              <View className="flex-row justify-between gap-3">
+                <Text variant="strong" className="shrink">
+                  {title}
                 </Text>
-                {spansDays && (
-                  <Text variant="caption" tone="muted">
-                    {formatDate(at)}
+                {at && (
+                  <Text variant="caption" tone="muted" className="pt-0.5">
+                    {formatTime(at)}
                   </Text>
                 )}
               </View>
-            )}
+              <Text variant="caption" tone="muted">
+                {joinDetails(detail, spansDays && at && formatDate(at))}
+              </Text>
+            </View>
           </View>
         );
       })}

@@ -45,7 +45,7 @@ function TransmissionDetail({ fax, attempts }) {
       footer={
         <View className="flex-row flex-wrap gap-3">
           <Button className="grow basis-60" {...main} />
-          <Button className="grow basis-60" variant="secondary" {...second} />
+          {second && <Button className="grow basis-60" variant="secondary" {...second} />}
         </View>
       }
     >

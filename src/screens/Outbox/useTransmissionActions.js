@@ -5,6 +5,8 @@ import { SHARED_REFUSALS } from '@faxwren/domain/refusal.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast, useConfirm } from '../../components';
+import { useSharePdf } from '../../hooks/useSharePdf';
+import { useStartFax } from '../../hooks/useStartFax';
 import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useAccountQuery } from '../../services/Account/accountApi';
 import { useDeleteFaxMutation } from '../../services/Faxes/faxApi';
@@ -15,13 +17,15 @@ import {
 } from '../../services/Outbox/outboxApi';
 import { formatCost } from '../../utils/format';
 
+const WRONG_NUMBER = ['not_fax', 'invalid_number'];
+
 function useRetry(fax) {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { data: account } = useAccountQuery();
   const [retryFax, { isLoading }] = useToastedMutation(useRetryFaxMutation());
-  if (!account || !canRetry(fax)) return null;
+  if (!account) return null;
 
   const price = quote(account, fax.pageCount);
   const words = { cost: formatCost(price), number: formatFaxNumber(fax.remoteNumber) };
@@ -66,9 +70,7 @@ function useCancel(fax) {
     };
     if (await confirm(question)) await cancelFax({ faxId: fax.id });
   }
-  return canCancel(fax)
-    ? { label: t('stop.action'), icon: 'close-circle-outline', busy: isLoading, onPress }
-    : null;
+  return { label: t('stop.action'), icon: 'close-circle-outline', busy: isLoading, onPress };
 }
 
 function useDelete(fax) {
@@ -89,18 +91,14 @@ function useDelete(fax) {
     const { error } = await deleteFax({ faxId: fax.id });
     if (!error) navigation.navigate('Outbox');
   }
-  return isInFlight(fax)
-    ? null
-    : { label: t('remove.action'), icon: 'trash-outline', tone: 'danger', onPress };
+  return { label: t('remove.action'), icon: 'trash-outline', tone: 'danger', onPress };
 }
 
 function useReceipt(fax) {
   const { t } = useTranslation('outbox');
   const [shareReceipt, { isLoading }] = useToastedMutation(useShareReceiptMutation());
   const onPress = () => shareReceipt({ faxId: fax.id, completedAt: fax.completedAt });
-  return isInFlight(fax)
-    ? null
-    : { label: t('shareReceipt'), icon: 'share-outline', busy: isLoading, onPress };
+  return { label: t('shareReceipt'), icon: 'share-outline', busy: isLoading, onPress };
 }
 
 /** What can be done with a sent fax as it stands, the likeliest first. */
@@ -112,7 +110,21 @@ export function useTransmissionActions(fax) {
     icon: 'document-text-outline',
     onPress: () => navigation.navigate('SentPages', { faxId: fax.id }),
   };
-  return [useRetry(fax), useReceipt(fax), viewPages, useCancel(fax), useDelete(fax)].filter(
-    Boolean,
-  );
+  const sendElsewhere = {
+    label: t('sendElsewhere'),
+    icon: 'arrow-redo-outline',
+    ...useStartFax({ fax }),
+  };
+  const retry = useRetry(fax);
+  const receipt = useReceipt(fax);
+  const sharePdf = useSharePdf(fax);
+  const cancel = useCancel(fax);
+  const remove = useDelete(fax);
+
+  if (isInFlight(fax)) return canCancel(fax) ? [viewPages, cancel] : [viewPages];
+  if (!canRetry(fax)) return [receipt, viewPages, sharePdf, sendElsewhere, remove];
+  const remedies = WRONG_NUMBER.includes(fax.resultCode)
+    ? [sendElsewhere, retry]
+    : [retry, sendElsewhere];
+  return [...remedies, receipt, viewPages, sharePdf, remove].filter(Boolean);
 }

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { startDraftFrom } from '../../features/Draft';
-import { AppError } from '../../utils/errors';
 import { api } from '../api';
 import { callable, liveDoc, liveList, portCall } from '../endpoints';
 
@@ -21,13 +18,6 @@ export const inboxQuery = ({ category, isUnread, terms = [], limit }, uid) => ({
 
 const savedListKey = (uid) => `inbox:${uid}`;
 
-async function downloadPdf(backend, fax) {
-  return {
-    bytes: await backend.getBytes(`/faxes/${fax.id}/file?purpose=download`),
-    name: `fax-${format(fax.createdAt, 'yyyy-MM-dd-HHmm')}.pdf`,
-  };
-}
-
 export const {
   useInboxQuery,
   useTriageQuery,
@@ -36,8 +26,6 @@ export const {
   useMarkUnreadMutation,
   useSummarizeAgainMutation,
   useCorrectCategoryMutation,
-  useShareFaxMutation,
-  useForwardFaxMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     inbox: build.query(liveList(inboxQuery)),
@@ -57,17 +45,5 @@ export const {
     markUnread: build.mutation(callable('markUnread')),
     summarizeAgain: build.mutation(callable('summarizeAgain')),
     correctCategory: build.mutation(callable('correctCategory')),
-    shareFax: build.mutation(
-      portCall(async ({ backend, sharing }, fax) =>
-        sharing.share({ ...(await downloadPdf(backend, fax)), mimeType: 'application/pdf' }),
-      ),
-    ),
-    forwardFax: build.mutation(
-      portCall(async ({ backend }, fax, { dispatch }) =>
-        dispatch(startDraftFrom(await downloadPdf(backend, fax)))
-          .unwrap()
-          .catch(({ code, message }) => Promise.reject(new AppError(code, message))),
-      ),
-    ),
   }),
 });
