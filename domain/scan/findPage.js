@@ -9,6 +9,7 @@ export const PREVIEW_SIDE = 160;
 export const PHOTO_SIDE = 640;
 
 const CONFIDENT = 0.85;
+// A rival agrees with an outline that keeps this much of it, and that it fills this much.
 const LEAST_KEPT = 0.96;
 const LEAST_FILLED = 0.85;
 // A rectangle with nothing on it is more often a mat or a lid than a page.

@@ -86,7 +86,7 @@ function clipToRightOf(polygon, [from, to]) {
   return kept;
 }
 
-/** The whole pixels of a photo within `padding` of a quad's bounds, as `{left, top, width, height}`. */
+/** A photo's pixels within `padding` of a quad's bounds, as `{left, top, width, height}`. */
 export function regionAround(quad, photo, padding) {
   const span = (axis, side) => {
     const places = quad.map((corner) => corner[axis]);

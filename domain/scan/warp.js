@@ -5,6 +5,8 @@ import { shrink } from './shrink.js';
 
 // Bounds the result's size whatever the corners are. A long till receipt is about 1 to 8.
 const MAX_ASPECT = 12;
+// The outermost millimetre is blurred with the desk, and would fax as a line round the page.
+const RIM = 0.005;
 
 /**
  * The size of the straightened page, in its true proportions: `width` wide, or `maxSide` on its
@@ -36,19 +38,24 @@ export function warpPage(photo, corners, limits) {
   return resample(shrink(photo, factor), map, size);
 }
 
+/** Where each pixel along a side of the page looks. Those on the rim look just inside. */
+const placesAlong = (count) =>
+  Float64Array.from({ length: count }, (_, index) => clamp((index + 0.5) / count, RIM, 1 - RIM));
+
 function resample(photo, { a, b, c, d, e, f, g, h }, { width, height }) {
   const { data: source, channels } = photo;
   const stride = photo.width * channels;
   const lastX = photo.width - 1;
   const lastY = photo.height - 1;
   const data = new Uint8Array(width * height * channels);
+  const [across, down] = [width, height].map(placesAlong);
   const unseen = new Uint8Array(width * height);
 
   for (let row = 0, pixel = 0; row < height; row++) {
-    const v = (row + 0.5) / height;
+    const v = down[row];
     const [rowX, rowY, rowW] = [b * v + c, e * v + f, h * v + 1];
     for (let column = 0; column < width; column++, pixel++) {
-      const u = (column + 0.5) / width;
+      const u = across[column];
       const w = g * u + rowW;
       let x = (a * u + rowX) / w - 0.5;
       let y = (d * u + rowY) / w - 0.5;

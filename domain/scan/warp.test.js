@@ -97,6 +97,13 @@ test("a corner outside the photo is filled with the page's colour", () => {
   expect(new Set(page.data)).toEqual(new Set([180]));
 });
 
+test('none of the desk shows along the edges', () => {
+  const { camera, corners } = shoot(LETTER, { tilt: 20, turn: 10 });
+  const paperOnDesk = ([x, y]) => (Math.abs(x) < 4.25 && Math.abs(y) < 5.5 ? 240 : 20);
+  const photo = greyPhoto((x, y) => paperOnDesk(camera.toDesk(x, y)));
+  expect(new Set(warpPage(photo, corners, { width: 600 }).data)).toEqual(new Set([240]));
+});
+
 test('crossed corners are refused', () => {
   const [a, b, c, d] = WHOLE_PHOTO;
   expect(() => pageSize(FRAME, [a, c, b, d])).toThrow(/corners cross/);

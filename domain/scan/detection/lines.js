@@ -39,7 +39,7 @@ function doubled({ line, points, ends, length }) {
   };
 }
 
-/** A stroke counts for more if it is long, near the middle, and parts something pale from something else. */
+/** A stroke counts for more if it is long, near the middle, and bounds something pale. */
 function weigh({ line, ends, length }, { width, height, light, ground, blue }) {
   const pixelAt = (x, y) => clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1);
   let [lighter, bluer, pale] = [0, 0, 0];
@@ -85,7 +85,7 @@ function continues({ line, ends }, other, stray) {
   return Math.abs(beside(other, ends[0])) < allowed && Math.abs(beside(other, ends[1])) < allowed;
 }
 
-/** The strongest lines, but not so many of one heading that planks or ruled paper crowd out the rest. */
+/** The strongest lines, spread over headings so that planks or ruled paper can't take them all. */
 function chooseVaried(joined, count) {
   const chosen = [];
   let rest = joined;

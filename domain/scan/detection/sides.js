@@ -19,7 +19,7 @@ export const FRAME_SIDE = {
 
 /**
  * Judges a stretch of a surveyed line as a side of a page that lies on its right, walking from
- * `from` to `to`. `promise` is a first verdict, for making a shortlist. Gives null if it can't be one.
+ * `from` to `to`. `promise` is a first verdict, for a shortlist. Null if it can't be one.
  */
 export function judgeSide({ edgeBetween, shareInFrame, meansBetween }, from, to) {
   const length = Math.abs(to - from);

@@ -11,7 +11,7 @@ const SWERVE_COST = 0.12;
 const STRAY_COST = 0.012;
 const GRAIN = 1.5;
 
-/** The edge's position at evenly spaced stations along a rough side, or null where it doesn't show. */
+/** The edge's position at stations along a rough side, or null where it doesn't show. */
 export function traceEdge(line, length, photo) {
   const places = Array.from(
     { length: STATIONS },

@@ -21,7 +21,7 @@ export function Scanner({ navigation }) {
   const [lens, setLens] = useState(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [takenCount, setTakenCount] = useState(0);
-  const pages = useSelector(selectContentPages);
+  const scans = useSelector(selectContentPages).filter(({ source }) => source.kind === 'scan');
   const isLocked = useContext(CoveredContext);
   const isCameraOn = useIsFocused() && !isLocked && access === 'granted';
   useLockExcused(takenCount);
@@ -90,7 +90,7 @@ export function Scanner({ navigation }) {
           <View className="h-[18%] min-h-[104px]">
             {!shot && (
               <ShutterBar
-                pages={pages.slice(pages.length - takenCount)}
+                pages={scans.slice(scans.length - takenCount)}
                 isReady={Boolean(lens)}
                 isShooting={isShooting}
                 onShoot={() => shoot(lens)}

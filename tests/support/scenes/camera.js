@@ -9,7 +9,8 @@ export function placement({ x = 0, y = 0, angle = 0 }) {
 /**
  * A pinhole camera over a desk that is measured in inches from the page's centre. It leans by
  * `tilt` degrees towards `heading`, sees the page turned by `turn`, and stands where `outline`
- * just reaches `fill` of the way to the photo's border. `lens` is the focal length over the long side.
+ * just reaches `fill` of the way to the photo's border. `lens` is the focal length over the
+ * photo's long side.
  */
 export function createCamera({ width, height, lens, tilt, heading, turn, aim, fill }, outline) {
   const focal = lens * Math.max(width, height);
