@@ -10,7 +10,7 @@ const BROAD_STRIDE = 4;
 const REACH = WIDE * BROAD_STRIDE;
 const DETAIL = 20;
 const LEAST_DETAIL_SHARE = 0.003;
-const LEAST_SHARPNESS = 0.18;
+const LEAST_SHARPNESS = 0.195;
 const LEAST_EVENNESS = 0.36;
 
 const boxAround = (corners, photo) =>
@@ -64,7 +64,8 @@ function isOutOfFocus(photo, box) {
       .map((way) => sharpness(photo, box, way * stride))
       .filter((value) => value !== null);
   const fine = measure(1);
-  if (fine.length > 0) return Math.min(...fine) < LEAST_SHARPNESS;
+  if (fine.length > 0)
+    return fine.reduce((sum, value) => sum + value) / fine.length < LEAST_SHARPNESS;
   // A heavy blur leaves no fine detail to measure, only broad shapes. Blank paper has neither.
   return measure(BROAD_STRIDE).length > 0;
 }

@@ -15,7 +15,6 @@ export function CornerEditor({ photo, initial, found, flaw, actions }) {
   const { t } = useTranslation('scanner');
   const [view, onLayout] = useSize();
   const [corners, setCorners] = useState(initial);
-  const warning = flaw ?? (initial ? null : 'unsure');
 
   return (
     <ThemeScope scheme="dark">
@@ -32,9 +31,9 @@ export function CornerEditor({ photo, initial, found, flaw, actions }) {
           )}
         </View>
         <View className="w-full max-w-[480px] gap-2 self-center px-4 pb-4">
-          {warning ? (
-            <Notice tone={flaw ? 'warning' : 'info'} message={t(`warnings.${warning}`)} />
-          ) : (
+          {flaw && <Notice tone="warning" message={t(`warnings.${flaw}`)} />}
+          {!initial && <Notice message={t('warnings.unsure')} />}
+          {initial && !flaw && (
             <Text variant="small" tone="onChromeMuted" className="text-center">
               {t('corners.help')}
             </Text>
