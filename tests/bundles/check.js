@@ -7,6 +7,8 @@ import { execa } from 'execa';
 
 const UNSHIPPED_SOURCE = /^\/?(dev|tests|bench|functions)\/|^\/?(src|domain)\/.*\.test\./;
 const DEV_TEXT = /demo-faxwren|faxwren\.test|\/store\/purchase/;
+const HEAVY_SOURCE = /\/node_modules\/(pdfjs-dist|@sentry)\//;
+const FIREBASE_APP = /\/@firebase\/app\//;
 const PLATFORMS = {
   ios: { uses: 'phone', never: 'browser' },
   android: { uses: 'phone', never: 'browser' },
@@ -46,8 +48,24 @@ try {
       sources.filter((source) => source.startsWith(`/src/adapters/${kind}/`));
     assert.ok(adapters(uses).length > 0, `${platform} has no ${uses} adapters`);
     assert.deepEqual(adapters(never), []);
+    // With both its ES and CommonJS builds, Firebase fails at launch to find its own services.
+    assert.equal(sources.filter((source) => FIREBASE_APP.test(source)).length, 1);
     console.log(`${platform}: ${sources.length} modules, none from dev/`);
   }
+
+  const page = await read('index.html');
+  const firstLoaded = await sourcesOf(
+    files.filter((path) => page.includes(path.replace(/\.map$/, ''))),
+  );
+  assert.ok(firstLoaded.includes('/App.js'), "the dashboard's first bundle was not found");
+  assert.deepEqual(
+    firstLoaded.filter((source) => HEAVY_SOURCE.test(source)),
+    [],
+  );
+  assert.ok(
+    files.some((path) => /^www\.bundle\/.*\.html$/.test(path)),
+    "the phones' PDF web view has no page",
+  );
 } finally {
   await rm(output, { recursive: true });
 }
