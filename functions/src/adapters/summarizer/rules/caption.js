@@ -5,7 +5,10 @@ const VERSUS = /^(vs?\.?|-?against-?)( |$)/i;
 
 /** Finds a party in a court paper's caption: its name stands above its role, or just before it. */
 export function captioned(roles) {
-  const role = new RegExp(String.raw`(^|, )(${roles})(\(s\)|s)?[,.; )]*(vs?\.)?$`, 'i');
+  const role = new RegExp(
+    String.raw`(^\W*(?:name of )?|, )(${roles})(\(s\)|s)?[,.; )]*(vs?\.)?$`,
+    'i',
+  );
   const partyIn = (text) =>
     !/[:\d]/.test(text) && readName(text.replace(VERSUS, '').replace(/,? et al\b.*/i, ''));
 

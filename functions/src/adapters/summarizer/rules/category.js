@@ -15,13 +15,13 @@ const CUES = {
       urgency|priority, dear (dr|doctor|colleague), for (consideration|evaluation|assessment|management) of, services? requested, please (schedule|contact the patient)`,
   ],
   medical_record: [
-    ...telling`chief complaint, present illness|hpi, review of systems|ros, physical exam\w*, reference (range|interval),
+    ...telling`chief complaint, present illness|hpi, review of systems|ros, physical exam\w*, (reference|ref\.?|normal) (range|interval|values?),
       hospital course, past medical history|pmhx?, vital signs|vitals, impression, gross description, (final|discharge|operative) diagnos[ie]s,
       thank you for (referring|the referral|your referral), pleasure of seeing`,
     ...hinting`findings, assessment, subjective, specimen, collected, admitted|admission, discharged?, denies, biopsy,
-      hemoglobin|platelets?|glucose|creatinine|cholesterol, m?g/dl|mmol/l, mmhg|bpm, (family|social) (history|hx), technique,
+      hemoglobin|platelets?|glucose|creatinine|cholesterol, [mn]?g/dl|mmol/l|m?iu/m?l, mmhg|bpm, (family|social) (history|hx), technique,
       comparison, unremarkable|within normal, vaccines?|immunizations?, follow.up, symptoms?, nkda, anesthesia, microscopic,
-      presents? (with|for|today)`,
+      presents? (with|for|today), radiolog\w+|patholog\w+, fracture|lesions?|effusion|edema`,
   ],
   prescription: [
     ...telling`sig, refills?, dispense|disp, dea, prescriber, substitution|daw, days'? supply, last (filled|fill)`,

@@ -6,13 +6,14 @@ import { DATE, MONEY, PERIOD, STREET } from './values.js';
 
 const { address, date, identifier, money, name, period, person, words } = KINDS;
 const dateLine = new RegExp(
-  String.raw`(?<!(?:birth|dob|due).{0,8}\n)^(?:\w+day,? |for |as of )?(${DATE})(?: [\d:]+ ?\w{0,2})?$`,
+  String.raw`(?<!\b(?:birth|dob|due|expir\w+)\b.{0,16}\n)^(?:\w+day,? |for |as of )?(${DATE})(?: [\d:]+ ?\w{0,2})?$`,
   'im',
 );
 
 /** The rest of a caption such as "Employer's name, address, and ZIP code". */
 const AND_MORE = '((,| and)[ a-z,]+$)?';
-const tillStamp = new RegExp(String.raw`^(${DATE}) \d\d?:\d\d`, 'im');
+const AS_OF = `( (by|on|as of) ${DATE})?`;
+const tillStamp = new RegExp(String.raw`(?:^|\d )(${DATE}) \d\d?:\d\d`, 'im');
 const periodLine = new RegExp(`^(?:for |from )?(?:the period )?(${PERIOD})$`, 'im');
 
 /** A number as a letter mentions it: "your policy BOP-3381905 will expire". */
@@ -25,7 +26,7 @@ export const COMMON = {
     date,
     listOf`(invoice|statement|bill|billing|issue|receipt|notice|report|referral|request|letter) date,
       date (of )?(issued?|invoice|notice|referral|request|report|written|prescribed), (today's )?dated?,
-      (issued|written|prepared|billed|sent|filed)( on)?, (order|transaction|pay|rx|written|check|application) date`,
+      (issued|written|prepared|billed|sent|filed)( on)?, (order|transaction|pay|rx|written|check|application|quote|estimate) date`,
     dateLine,
     tillStamp,
     listOf`(date )?(reported|processed|signed)( on)?`,
@@ -34,13 +35,13 @@ export const COMMON = {
   account: field(
     'Account number',
     identifier,
-    listOf`(your |customer |patient )?(account|acct\.?|a/c)${NUMBER}, account|acct, (customer|client)${NUMBER}`,
+    listOf`(your |customer |patient )?(account|acct\.?|a/c)${NUMBER}, account|acct, (customer|client|guarantor)${NUMBER}`,
     mentioned('account'),
   ),
   reference: field(
     'Reference',
     identifier,
-    listOf`(our |your )?(reference|ref\.?|file|confirmation|tracking|escrow|matter)${NUMBER}, (our |your )?(reference|ref)`,
+    listOf`(our |your )?(reference|ref\.?|file|confirmation|tracking|escrow|matter|quote|estimate)${NUMBER}, (our |your )?(reference|ref)`,
   ),
   invoiceNumber: field(
     'Invoice number',
@@ -56,13 +57,13 @@ export const COMMON = {
   total: field(
     'Total',
     money,
-    listOf`(grand|invoice|order) total, total( amount| charges?| price| cost| paid| this invoice)?,
+    listOf`(grand|invoice|order|quote|estimate) total, total( amount| charges?| price| cost| paid| this invoice)?,
       total (current|new) charges, amount paid`,
   ),
   amountDue: field(
     'Amount due',
     money,
-    listOf`(total )?(amount|balance|total|payment) (now )?(due|owed|payable), (please )?pay this amount,
+    listOf`(total )?(amount|balance|total|payment) (now )?(due|owed|payable)${AS_OF}, (please )?pay this amount,
       (amount )?you owe, patient (balance|responsibility), (new|outstanding) balance, please pay`,
     prose`\b(?:amount due|balance due|balance|in the amount) (?:is|of) (${MONEY})`,
   ),
@@ -75,7 +76,8 @@ export const COMMON = {
   addressee: field(
     'Addressed to',
     name,
-    listOf`account (holder|owner)( name)?, applicant('s)?( name)?`,
+    listOf`account (holder|owner)( name)?, applicant('s)?( name)?, (prepared|statement) for`,
+    namedUnder(/applicant/i),
     findAddressee,
   ),
   vendor: field('Vendor', name, listOf`(vendor|supplier)( name)?`),
@@ -105,13 +107,14 @@ export const COMMON = {
   ),
   buyer: field('Buyer', name, listOf`(buyer|purchaser)s?( name)?`),
   seller: field('Seller', name, listOf`sellers?( name)?`),
-  borrower: field('Borrower', person, listOf`borrower('s)?( name)?`),
+  borrower: field('Borrower', person, listOf`borrower('s)?( name)?`, namedUnder(/borrower/i)),
   loan: field('Loan number', identifier, listOf`loan${NUMBER}`, mentioned('loan')),
   loanAmount: field('Loan amount', money, listOf`loan amount`),
   insured: field(
     'Insured',
     name,
     listOf`(named )?insured('s name| name)?( (and|&) (mailing )?address)?, policy ?holder, (member|subscriber)( name)?`,
+    namedUnder(/insured/i),
   ),
   policy: field('Policy number', identifier, listOf`policy${NUMBER}`, mentioned('policy')),
   claim: field('Claim number', identifier, listOf`claim${NUMBER}`, mentioned('claim')),
@@ -120,7 +123,12 @@ export const COMMON = {
     money,
     listOf`(total )?(annual|policy) premium, total premium, premium`,
   ),
-  employee: field('Employee', person, listOf`employee('s)?( (first )?name${AND_MORE})?`),
+  employee: field(
+    'Employee',
+    person,
+    listOf`employee('s)?( (first )?name${AND_MORE})?`,
+    namedUnder(/employee/i),
+  ),
   employer: field('Employer', name, listOf`employer('s)?( name${AND_MORE})?`),
   grossPay: field(
     'Gross pay',
@@ -129,5 +137,9 @@ export const COMMON = {
   ),
   netPay: field('Net pay', money, listOf`net pay`),
   lossDate: field('Date of loss', date, listOf`date of (loss|injury|accident|incident)`),
-  balance: field('Balance', money, listOf`(ending|closing|current) balance`),
+  balance: field(
+    'Balance',
+    money,
+    listOf`(ending|closing|current) (account )?(balance|value)${AS_OF}`,
+  ),
 };

@@ -199,6 +199,18 @@ test.each([
     'PATHOLOGY REPORT\nDiagnosis\nCOLON, BIOPSY:\nTubular adenoma.',
     'Pathology report. Diagnosis: Tubular adenoma.',
   ],
+  [
+    'INVOICE\nInvoice Number Due Date\n10-5521        5/30/26\n\n\nTotal due by 5/30/26     $96.20',
+    'Invoice 10-5521 for $96.20, due 5/30/26.',
+  ],
+  [
+    'LOAN APPLICATION\nSection 1: Borrower Information\nName: Al Ruiz\nBorn\n02/19/1985',
+    'Loan application for Al Ruiz.',
+  ],
+  [
+    'CANYON CLINIC - RADIOLOGY REPORT\nPatient: Theo Marsh\nConclusion: No fracture.',
+    'Radiology report for Theo Marsh. Impression: No fracture.',
+  ],
   ['INVOICE\nTotal   $2, 071. 00', 'Invoice for $2,071.00.'],
   [
     'I hope this letter finds you well, Your policy will expire in March.',

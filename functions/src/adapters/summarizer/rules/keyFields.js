@@ -21,13 +21,13 @@ const FIELDS_BY_CATEGORY = {
     rxNumber, pharmacy, diagnosis, memberId, allergies`,
   invoice: listOf`invoiceNumber, date, dueDate, amountDue, total, billedTo, addressee, account, loan, purchaseOrder, terms,
     period, property, closingDate, balance`,
-  contract: listOf`firstParty, secondParty, effectiveDate, date, endDate, property, price, rent, deposit,
+  contract: listOf`firstParty, secondParty, effectiveDate, date, endDate, property, price, salary, rent, deposit,
     closingDate, contractNumber, loan`,
   legal: listOf`caseNumber, court, agency, plaintiff, defendant, hearing, deadline, timeToRespond, judge,
     declarant, date, subject, claim, lossDate, property, amountDue, reference`,
   other: listOf`date, subject, account, reference, authorization, purchaseOrder, vendor, claim, policy, loan, memberId, group, insured, employee,
-    employer, borrower, buyer, seller, birthDate, property, closingDate, period, dueDate, amountDue,
-    total, premium, loanAmount, diagnosis, grossPay, netPay, balance, addressee`,
+    employer, borrower, buyer, seller, birthDate, lossDate, property, closingDate, period, dueDate, amountDue,
+    total, premium, loanAmount, diagnosis, salary, grossPay, netPay, balance, addressee`,
 };
 
 /** Looked for only on a paper that names a patient. Elsewhere "County Tax 8%" would be a drug. */
@@ -51,7 +51,10 @@ export function findFacts(category, pages) {
     isAboutAPatient ? ['patient', ...own, ...(PATIENT_DETAILS[category] ?? [])] : own,
   );
   const found = [...keys].map((key) => [key, FIELDS[key].find(pages)]);
-  return Object.fromEntries(found.filter(([, value]) => value));
+  const facts = Object.fromEntries(found.filter(([, value]) => value));
+  // A date with no label is taken for the paper's own, which a birth date never is.
+  if (facts.date === facts.birthDate) delete facts.date;
+  return facts;
 }
 
 const repeats = (field, earlier) =>

@@ -11,6 +11,8 @@ const MAX_WRAPPED_LINES = 3;
 const QUALIFIER = 'Date of|Patient|Due|Birth|Order|Member|Group|Account|Invoice|Service|Our|Your';
 const OPENS_PHRASE = raw`(?:^\W*(?:\d{1,2}[a-z]?[,)]? |[a-z][.)]? |[a-z]{3,} ?/ ?)?|(?<=(?:^| )\d{1,2}[a-z]?\. ))`;
 const FOLLOWS_A_VALUE = raw`(?:(?<=[:\d|].* )(?<!(?:${QUALIFIER}) )|(?<=[[(]))`;
+/** The headings of narrow columns run together, as in "Account Number Due Date". */
+const FOLLOWS_A_HEADING = raw`(?<=^[^\d:]* (?:number|no\.?|#|date|id) )`;
 /** A hint or a second word for the same box, as in "Born (MM/DD)" and "Date/Time". */
 const LABEL_TAIL = raw`(?: ?\([^)\d]*(?:\d\d)?\)| ?/ ?[a-z]+(?= ?:|$))`;
 const ANY_LABEL = /^\p{L}[\p{L} .'/#()-]{0,34}:(\s|$)/u;
@@ -21,10 +23,10 @@ const NEXT_LABEL = new RegExp(
 
 /** A label opens its phrase, or else it has a colon or a number sign to show what it is. */
 export function compileLabel(wording) {
-  const label = raw`(?:${wording.replaceAll(' of ', ' [oq0][ft] ')})(?![a-z]|'s)${LABEL_TAIL}?`;
+  const label = raw`(?:name of )?(?:${wording.replaceAll(' of ', ' [oq0][ft] ')})(?![a-z]|'s)${LABEL_TAIL}?`;
   const separator = raw`[\s.:;,'#|=–—-]*`;
   return new RegExp(
-    `(?:${OPENS_PHRASE}${label}|${FOLLOWS_A_VALUE}${label}(?= ?[:#]))${separator}`,
+    `(?:${OPENS_PHRASE}${label}|${FOLLOWS_A_VALUE}${label}(?= ?[:#])|${FOLLOWS_A_HEADING}${label}(?=[^\\d:]*$))${separator}`,
     'i',
   );
 }
@@ -98,14 +100,33 @@ function isInHeaderRow(page, label, right, below) {
   return looksAlike || (isSmallPrint && isCapitalized(right.text));
 }
 
+/** The box of the words that a label matched, which may be only part of their phrase. */
+function boxOf(phrase, { 0: text, index }) {
+  const [first, last] = [index, index + text.trimEnd().length].map(
+    (offset) => phrase.words[wordIndexAt(phrase, offset)],
+  );
+  return { ...phrase, left: first.left, right: last.right };
+}
+
+/** True when the words after a label head another column, with a value of its own. */
+function runsIntoHeading(page, phrase, label) {
+  if (/[\d:]/.test(phrase.text) || !isCapitalized(phrase.text)) return false;
+  const own = beneath(page, label);
+  const next = own && beneath(page, { ...phrase, left: Math.max(label.right, own.right) });
+  return Boolean(next) && next.left < phrase.right && sharesRow(own, next);
+}
+
 /** A value follows its label, or sits in the next cell to the right, or in the one beneath. */
 function valueFor(page, phrase, match, kind) {
   const end = match.index + match[0].length;
+  const label = boxOf(phrase, match);
   if (end < phrase.text.length) {
+    if (!kind.isWordy && runsIntoHeading(page, phrase, label)) {
+      return readFrom(page, beneath(page, label), 0, kind);
+    }
     return (!kind.isWordy || isSetApart(phrase, match)) && readFrom(page, phrase, end, kind);
   }
 
-  const label = { ...phrase, left: phrase.words[wordIndexAt(phrase, match.index)].left };
   const [right, below] = [toTheRight(page, label), beneath(page, label)];
   const valueIn = (cell) => cell && !isLabel(page, cell) && readFrom(page, cell, 0, kind);
   const headsAColumn = kind.fillsColumns && below && valueIn(beneath(page, below));

@@ -20,11 +20,12 @@ export const CONTRACT = {
     name,
     casedProse`${BETWEEN}(?!Part)(${PARTY})`,
     listOf`(seller|landlord|lessor|employer|licensor|lender|owner|vendor|provider|company|disclosing party|first party|party [a1])s?( name)?`,
+    casedProse`The (?:Lender|Seller|Landlord) is (${PARTY})`,
   ),
   secondParty: field(
     'Other party',
     name,
-    casedProse`${BETWEEN}.{3,320}?[)"],? (?:and|AND):? (?:the )?(${PARTY})`,
+    casedProse`${BETWEEN}.{3,320}?[)"][,; -]+(?:and|AND)[: -]+(?:the )?(${PARTY})`,
     casedProse`${BETWEEN}.{3,220}? (?:and|AND):? (?:the )?(${PARTY})`,
     listOf`(buyer|purchaser|tenant|lessee|employee|licensee|borrower|client|customer|contractor|receiving party|second party|party [b2])s?( name)?`,
   ),
@@ -44,9 +45,10 @@ export const CONTRACT = {
   price: field(
     'Price',
     money,
-    listOf`(total )?(purchase|sales?|contract) (price|amount|sum), (total )?fee`,
-    prose`\b(?:purchase price|sales? price|(?<!late )fee|salary|sum|compensation|promise to pay)\b[^.$]{0,70}(?=\$)(${MONEY})`,
+    listOf`(total )?(purchase|sales?|contract) (price|amount|sum), (total |annual |monthly )?fee`,
+    prose`\b(?:purchase price|sales? price|(?<!late )fee|sum|compensation|promise to pay)\b[^.$]{0,70}(?:U\.S\. )?(?=\$)(${MONEY})`,
   ),
+  salary: field('Salary', money, prose`\bsalary\b[^.$]{0,40}(?=\$)(${MONEY})`),
   rent: field(
     'Rent',
     money,

@@ -4,9 +4,10 @@ import { essenceOf, listOf } from './text.js';
 import { patient as readPatient } from './values.js';
 
 const ROLES = listOf`patient, member, prescriber, (referring |requesting |ordering )?(provider|physician),
-  pharmacy, facility, insurance, insured, guarantor, (emergency )?contact, (bill|ship) to:?`;
+  pharmacy, facility, insurance, insured, guarantor, borrower, applicant, employe[er],
+  (emergency )?contact, (bill|ship) to:?`;
 const ROLE_HEADING = new RegExp(
-  String.raw`^[\W\d]*(${ROLES.join('|')})('s)?( (information|info|details|demographics):?)?$`,
+  String.raw`^(section|part)?[\W\d]*(${ROLES.join('|')})('s)?( (information|info|details|demographics):?)?$`,
   'i',
 );
 

@@ -1,7 +1,7 @@
 import { isNextLine, nextLine, sharesRow } from '../ocr/layout.js';
 import { casedProse, field, KINDS, lines } from './fieldKinds.js';
 import { anyOf, essenceOf, listOf, wordCount } from './text.js';
-import { bodySize, findTitle, headlinesOf } from './title.js';
+import { bodySize, DIVIDER, findTitle, headlinesOf } from './title.js';
 import { CREDENTIALS, name as readName, person as readPerson, PERSON, STREET } from './values.js';
 
 const LETTERHEAD_DEPTH = 0.2;
@@ -13,11 +13,11 @@ const ORGANIZATION = anyOf`inc, llc, llp, pllc, ltd, corp, corporation, company,
   bank, banking, credit union, insurance, mutual, financial, mortgage, title, escrow, realty, properties, management,
   law, attorneys, court, department, agency, administration, bureau, office of, county, city of, university, college,
   school, institute, association, foundation, services?, solutions, systems, supply, supplies, industries,
-  consulting, construction, electric, energy, utilities, hotel, inn, market, store`;
+  consulting, construction, electric, energy, utilities, wireless, communications, investments, hotel, inn, market, store`;
 const NOT_A_NAME = anyOf`fax, facsimile, confidential, urgent(?! care), draft, sample, example, test, welcome, attention,
   important, thank, please, dear, original, paid, approved, your?, our, this, rx`;
 const RECIPIENT_LABEL =
-  /^(((bill|billed|ship|sold|deliver|refer|referred) )?to|attn|attention|customer|client)\b:?$|\bname\b[^:]*$/i;
+  /^(((bill|billed|ship|sold|deliver|refer|referred) )?to|attn|attention|customer|client|insured)\b:?$|\bname\b[^:]*$/i;
 const CONTACT_DETAILS = new RegExp(
   String.raw`${STREET}|p\.?o\.? box|\b[a-z]{2},? \d{5}\b|\d{3}\W{1,2}\d{3}\W\d{4}|www\.`,
   'i',
@@ -64,16 +64,20 @@ function letterhead(page, title) {
     const below = nextLine(page, headline.last);
     const name = readName(withSecondLine(headline, below).replace(/^in the /i, ''));
     if (!name || depth > LETTERHEAD_DEPTH || headline.confidence < 60) return [];
-    const isTitle = title && essenceOf(headline.text).includes(essenceOf(title.text));
+    const isTitle =
+      title && essenceOf(headline.text.split(DIVIDER)[0]).includes(essenceOf(title.text));
     const isDetail =
       /:|\p{Ll} \p{Ll}{4}/u.test(headline.text) ||
       CONTACT_DETAILS.test(headline.text.slice(0, name.length + 7));
     if (isTitle || isDetail || NOT_A_NAME.test(name) || isAddressee(headline)) return [];
 
     const isKnownForm = wordCount(name) > 1 && (ORGANIZATION.test(name) || QUALIFIED.test(name));
+    const isDisplayType = headline.size > 1.35 * body && headline.confidence > 85;
     const score =
       Math.min(headline.size / body, 1.8) +
       (isKnownForm ? 1.6 : 0) +
+      // Once the title is known, other display type at the top can only be a name.
+      (title && isDisplayType ? 0.7 : 0) +
       ([below, below && nextLine(page, below)].some(hasContactDetails) ? 1.1 : 0) -
       4 * depth;
     return { name, score };

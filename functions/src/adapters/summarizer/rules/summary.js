@@ -6,6 +6,7 @@ const BOILERPLATE = anyOf`confidential\w*, intended recipient, in error, privile
   finds you well, thank you for (choosing|your business), right to appeal, member fdic`;
 
 const FORM_ITEM = /^\d+\W+[A-Z]{3}|: |^(Dear|To [Ww]hom) /;
+const MISREAD_I = /\|(?= \p{Ll})/gu;
 const BROKEN_OFF = / (\w|the|of|and)$|[,:]$|: \S+:/;
 
 /** The text with its values filled in, or nothing if one of them is missing. */
@@ -32,7 +33,9 @@ function openingSentence(page) {
     .flatMap((column) => {
       const lines = column.split('\n');
       const start = lines.findIndex(opensProse);
-      return start < 0 ? [] : sentencesOf(lines.slice(start).join(' ')).slice(0, 2);
+      return start < 0
+        ? []
+        : sentencesOf(lines.slice(start).join(' ').replace(MISREAD_I, 'I')).slice(0, 2);
     })
     .filter((text) => !text.split(' ').some((word) => doubtful.includes(word)))
     .find((text) => isProse(text) && !BOILERPLATE.test(text) && !BROKEN_OFF.test(text));
@@ -49,8 +52,11 @@ const firstLines = (page, title) =>
 
 /** What a medical record is, where it has no title to say so. */
 const RECORD_KINDS = [
-  ['Lab results', /reference (range|interval)/i],
-  ['Imaging report', /\b(mri|ct|x-ray|ultrasound|radiolog\w+)\b.*\bfindings\b.*\bimpression/is],
+  ['Lab results', /(reference|normal) (range|interval)/i],
+  [
+    'Imaging report',
+    /\b(mri|\w+ography|ct|x-ray|ultrasound|radiolog\w+)\b.*\bfindings\b.*\bimpression/is,
+  ],
   ['Clinical letter', /^dear (dr|doctor)/im],
   ['Visit note', /chief complaint|present illness|subjective/i],
 ];
@@ -120,9 +126,11 @@ const SENTENCES = {
       given` between ${facts.firstParty} and ${facts.secondParty}`,
       given`, effective ${facts.effectiveDate}`,
     ),
-    sentence(given`Rent ${facts.rent}` || given`Price ${facts.price}`),
+    sentence(
+      given`Rent ${facts.rent}` || given`Salary ${facts.salary}` || given`Price ${facts.price}`,
+    ),
     sentence(given`Closing ${facts.closingDate}` || given`Ends ${facts.endDate}`),
-    sentence(facts.firstParty ? '' : opening),
+    sentence(facts.firstParty && facts.secondParty ? '' : opening),
   ],
   legal: (facts, { title, opening }) => [
     sentence(
@@ -134,7 +142,7 @@ const SENTENCES = {
     sentence(given`Deadline ${facts.deadline}`),
     sentence(facts.hearing || facts.deadline ? '' : opening),
   ],
-  other: (facts, { title, opening }) => [
+  other: (facts, { title = facts.patient && 'Document', opening }) => [
     title &&
       sentence(
         title,
@@ -160,7 +168,7 @@ export function writeSummary({ category, title, facts, message, pages }) {
   });
   const written = sentences.filter(Boolean).join(' ');
   const summary =
-    written.length < TOO_SHORT
+    written.length < TOO_SHORT && !/\d/.test(written)
       ? `${written} ${firstLines(pages[0], fitsCategory && title)}`
       : written;
   return shorten(summary.trim(), MAX_SUMMARY_LENGTH);

@@ -55,6 +55,7 @@ const TITLES = [
 ];
 
 const MAX_TITLE_WORDS = 10;
+export const DIVIDER = / [|–—-] /;
 
 export function bodySize({ phrases }) {
   const sizes = phrases.flatMap((phrase) => phrase.words.map(() => phrase.size));
@@ -92,10 +93,17 @@ const bareTitle = (text) =>
       /^form$/i.test(whole.slice(0, at)) ? cut : '',
     );
 
+/** In "Canyon Clinic - Radiology Report", either half may be the title. */
+const halvesOf = (headline) =>
+  headline.text.split(DIVIDER, 2).map((text) => ({ ...headline, text }));
+
 /** What a page calls itself: `{ text, category, isProminent }`, or null. */
 export function findTitle(page) {
   const body = bodySize(page);
-  const candidates = headlinesOf(page).flatMap((headline) => {
+  const headlines = headlinesOf(page).flatMap((line) =>
+    line.text.includes(':') ? line : halvesOf(line),
+  );
+  const candidates = headlines.flatMap((headline) => {
     const text = bareTitle(headline.text);
     const scale = headline.size / body;
     const isLabel =

@@ -114,6 +114,6 @@ export const address = (text) => (/^\d+\w? \w+.* \w/.test(text) ? trimEnd(text) 
 
 /** Free text, as far as the end of its first sentence. */
 export function words(text) {
-  const found = trimEnd(sentencesOf(text.replace(/^(\d[.)]|[-•*+«]) /, ''))[0]);
+  const found = trimEnd(sentencesOf(text.replace(/^(\d[.,)]|[-•*+«]) /, ''))[0]);
   return /\p{L}{3}|\p{Lu}\d\d/u.test(found) ? found : undefined;
 }
