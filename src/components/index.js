@@ -9,6 +9,7 @@ export { Dialog } from './Dialog';
 export { FaxIdRow } from './FaxIdRow';
 export { Field, FormField, Labelled } from './Field';
 export { FilterPills, Pill, PillRow } from './FilterPills';
+export { FormProblem } from './FormProblem';
 export { AuthFrame } from './frames/AuthFrame';
 export { DarkFrame } from './frames/DarkFrame';
 export { useColumn } from './frames/FrameBody';

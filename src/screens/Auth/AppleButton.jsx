@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import { Button, FormProblem } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useSignInWithAppleMutation } from '../../services/Auth/authApi';
-import { Problem } from './Problem';
 
 /** Apple's own button where the system has one. It can't show a spinner, so ours takes over then. */
 export function AppleButton({ busy, onPress }) {
@@ -29,7 +28,7 @@ export function AppleSignIn() {
   return (
     <>
       <AppleButton busy={isLoading} onPress={() => signIn()} />
-      <Problem error={error} />
+      <FormProblem error={error} />
     </>
   );
 }

@@ -2,19 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components';
 import { PasswordChecklist } from './PasswordChecklist';
 
-/** Enter moves to the field named `next`, or sends the form from its last field. */
-export const inForm = (form, next) => ({
-  control: form.control,
-  enterKeyHint: next ? 'next' : 'go',
-  submitBehavior: next ? 'submit' : 'blurAndSubmit',
-  onSubmitEditing: next ? () => form.setFocus(next) : form.submit,
-});
-
 export function EmailField({ form, next }) {
   const { t } = useTranslation('auth');
   return (
     <FormField
-      {...inForm(form, next)}
+      {...form.fieldProps(next)}
       name="email"
       label={t('email')}
       placeholder={t('emailExample')}
@@ -30,7 +22,7 @@ export function EmailField({ form, next }) {
 export function PasswordField({ form, next, ...props }) {
   return (
     <FormField
-      {...inForm(form, next)}
+      {...form.fieldProps(next)}
       secret
       name="password"
       autoComplete="current-password"

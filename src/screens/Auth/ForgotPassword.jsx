@@ -2,19 +2,18 @@ import { emailSchema } from '@faxwren/domain/passwords.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AuthFrame, Button, Notice, TextButton } from '../../components';
+import { AuthFrame, Button, FormProblem, Notice, TextButton } from '../../components';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSendPasswordResetMutation } from '../../services/Auth/authApi';
 import { EmailField } from './Fields';
 import { FooterLink } from './FooterLink';
-import { Problem } from './Problem';
-import { useSecretForm } from './useSecretForm';
 
 const schema = z.object({ email: emailSchema });
 
 export function ForgotPassword({ navigation, route }) {
   const { t } = useTranslation('auth');
   const [sentTo, setSentTo] = useState(null);
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema,
     mutation: useSendPasswordResetMutation(),
     initial: route.params,
@@ -38,7 +37,7 @@ export function ForgotPassword({ navigation, route }) {
       footer={<FooterLink text={t('forgot.otherQuestion')} {...back} />}
     >
       <EmailField form={form} />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
       <Button
         label={t('forgot.submit')}
         className="mt-1"

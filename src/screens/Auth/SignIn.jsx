@@ -3,15 +3,14 @@ import { emailSchema } from '@faxwren/domain/passwords.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
-import { AuthFrame, Button, Notice, TextButton } from '../../components';
+import { AuthFrame, Button, FormProblem, Notice, TextButton } from '../../components';
 import { selectLastEnding } from '../../features/Session/sessionSlice';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSignInMutation } from '../../services/Auth/authApi';
 import { AppleSignIn } from './AppleButton';
 import { EmailField, PasswordField } from './Fields';
 import { FooterLink } from './FooterLink';
-import { Problem } from './Problem';
 import { currentPasswordSchema } from './schemas';
-import { useSecretForm } from './useSecretForm';
 
 const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
@@ -20,7 +19,7 @@ export function SignIn({ navigation }) {
   const ending = useSelector(selectLastEnding);
   // After any other sign-out, the next person at this device may be someone else.
   const email = ending?.reason === 'passwordChanged' ? ending.email : '';
-  const form = useSecretForm({ schema, mutation: useSignInMutation(), initial: { email } });
+  const form = useMutationForm({ schema, mutation: useSignInMutation(), initial: { email } });
   const resetPassword = () =>
     navigation.navigate('ForgotPassword', { email: form.getValues('email') });
 
@@ -41,7 +40,7 @@ export function SignIn({ navigation }) {
       <EmailField form={form} next="password" />
       <PasswordField form={form} label={t('password')} />
       <TextButton label={t('signIn.forgot')} className="-my-2 self-end" onPress={resetPassword} />
-      <Problem
+      <FormProblem
         error={form.error}
         lockoutAction={{ label: t('lockout.reset'), onPress: resetPassword }}
       />

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Dialog } from '../../components';
+import { Button, Dialog, FormProblem } from '../../components';
 import { usePorts } from '../../context/PortsContext';
 import { selectUser } from '../../features/Session/sessionSlice';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { describeError } from '../../utils/errors';
 import { AppleButton } from './AppleButton';
 import { PasswordField } from './Fields';
-import { Problem } from './Problem';
 import { passwordForm } from './schemas';
-import { useSecretForm } from './useSecretForm';
 
 /** Shaped like a mutation, but what it yields is a credential, which stays out of the store. */
 function useSignInAgain(port, onSignedIn) {
@@ -36,14 +35,17 @@ export function SignInAgainForm({ submitLabel, destructive = false, onSignedIn }
   const { t } = useTranslation('auth');
   const { apple, auth } = usePorts();
   const { providers } = useSelector(selectUser);
-  const form = useSecretForm({ schema: passwordForm, mutation: useSignInAgain(auth, onSignedIn) });
+  const form = useMutationForm({
+    schema: passwordForm,
+    mutation: useSignInAgain(auth, onSignedIn),
+  });
   const [askApple, byApple] = useSignInAgain(apple, onSignedIn);
 
   // Apple comes first, because only a sign-in with Apple yields the token that can be revoked.
   if (apple && providers.includes('apple.com')) {
     return (
       <>
-        <Problem error={byApple.error} />
+        <FormProblem error={byApple.error} />
         <AppleButton busy={byApple.isLoading} onPress={() => askApple()} />
       </>
     );
@@ -51,7 +53,7 @@ export function SignInAgainForm({ submitLabel, destructive = false, onSignedIn }
   return (
     <>
       <PasswordField form={form} label={t('again.password')} autoFocus />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
       <Button
         label={submitLabel ?? t('again.submit')}
         variant={destructive ? 'danger' : 'primary'}

@@ -1,15 +1,14 @@
 import { emailSchema } from '@faxwren/domain/passwords.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AuthFrame, Button, Text, TextButton } from '../../components';
+import { AuthFrame, Button, FormProblem, Text, TextButton } from '../../components';
 import { usePorts } from '../../context/PortsContext';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSignUpMutation } from '../../services/Auth/authApi';
 import { AppleSignIn } from './AppleButton';
 import { EmailField, NewPasswordFields } from './Fields';
 import { FooterLink } from './FooterLink';
-import { Problem } from './Problem';
 import { newPasswordForm } from './schemas';
-import { useSecretForm } from './useSecretForm';
 
 const schema = newPasswordForm({ email: emailSchema });
 
@@ -31,7 +30,7 @@ function Consent() {
 
 export function SignUp({ navigation }) {
   const { t } = useTranslation('auth');
-  const form = useSecretForm({ schema, mutation: useSignUpMutation() });
+  const form = useMutationForm({ schema, mutation: useSignUpMutation() });
   return (
     <AuthFrame
       title={t('signUp.title')}
@@ -45,7 +44,7 @@ export function SignUp({ navigation }) {
     >
       <EmailField form={form} next="newPassword" />
       <NewPasswordFields form={form} label={t('password')} email={form.watch('email')} />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
       <Button
         label={t('signUp.submit')}
         className="mt-1"

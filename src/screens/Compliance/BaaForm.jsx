@@ -1,11 +1,9 @@
 import { baaRequestSchema } from '@faxwren/domain/compliance.js';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField, InnerFrame, Text } from '../../components';
+import { Button, FormField, FormProblem, InnerFrame, Text } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useRequestBaaMutation } from '../../services/Compliance/complianceApi';
-import { inForm } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 const FIELD_PROPS = {
   organization: { autoComplete: 'organization' },
@@ -19,7 +17,7 @@ export const BAA_FIELDS = Object.keys(FIELD_PROPS);
 
 export function BaaForm({ request, onDone }) {
   const { t } = useTranslation('compliance');
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema: baaRequestSchema,
     initial: request,
     mutation: useRequestBaaMutation(),
@@ -31,11 +29,14 @@ export function BaaForm({ request, onDone }) {
     <InnerFrame
       title={t('baa.title')}
       footer={
-        <Button
-          label={t(request ? 'save' : 'baa.request')}
-          busy={form.isBusy}
-          onPress={form.submit}
-        />
+        <>
+          <FormProblem error={form.error} />
+          <Button
+            label={t(request ? 'save' : 'baa.request')}
+            busy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <Text variant="small" tone="muted">
@@ -44,14 +45,13 @@ export function BaaForm({ request, onDone }) {
       {BAA_FIELDS.map((name, index) => (
         <FormField
           key={name}
-          {...inForm(form, BAA_FIELDS[index + 1])}
+          {...form.fieldProps(BAA_FIELDS[index + 1])}
           name={name}
           label={t(`baa.fields.${name}`)}
           autoCapitalize="words"
           {...FIELD_PROPS[name]}
         />
       ))}
-      <Problem error={form.error} />
     </InnerFrame>
   );
 }

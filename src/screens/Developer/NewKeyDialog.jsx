@@ -1,17 +1,15 @@
 import { MAX_KEY_LABEL_LENGTH, newKeySchema } from '@faxwren/domain/apiKeys.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FormField, SecretBox } from '../../components';
+import { Dialog, FormField, FormProblem, SecretBox } from '../../components';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useCreateApiKeyMutation } from '../../services/Developer/apiKeysApi';
-import { inForm } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 /** Asks for a label, then shows the secret. A stray tap outside loses neither. */
 export function NewKeyDialog({ onClose }) {
   const { t } = useTranslation('security');
   const [secret, setSecret] = useState(null);
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema: newKeySchema,
     mutation: useCreateApiKeyMutation(),
     onDone: (key) => setSecret(key.secret),
@@ -44,7 +42,7 @@ export function NewKeyDialog({ onClose }) {
       onClose={closeIfUntouched}
     >
       <FormField
-        {...inForm(form)}
+        {...form.fieldProps()}
         name="label"
         label={t('keys.label')}
         placeholder={t('keys.labelExample')}
@@ -52,7 +50,7 @@ export function NewKeyDialog({ onClose }) {
         readOnly={form.isBusy}
         autoFocus
       />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
     </Dialog>
   );
 }

@@ -1,14 +1,12 @@
 import { webhookSchema } from '@faxwren/domain/webhook.js';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FormField, SecretBox } from '../../components';
+import { Dialog, FormField, FormProblem, SecretBox } from '../../components';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSaveWebhookMutation } from '../../services/Developer/webhookApi';
-import { inForm } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 export function WebhookUrlDialog({ url = '', onSaved, onClose }) {
   const { t } = useTranslation('developer');
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema: webhookSchema,
     initial: { url },
     mutation: useSaveWebhookMutation(),
@@ -26,7 +24,7 @@ export function WebhookUrlDialog({ url = '', onSaved, onClose }) {
       onClose={form.formState.isDirty ? () => {} : onClose}
     >
       <FormField
-        {...inForm(form)}
+        {...form.fieldProps()}
         name="url"
         label={t('webhook.url')}
         placeholder={t('webhook.urlExample')}
@@ -35,7 +33,7 @@ export function WebhookUrlDialog({ url = '', onSaved, onClose }) {
         autoCorrect={false}
         autoFocus
       />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
     </Dialog>
   );
 }

@@ -1,20 +1,18 @@
 import { emailAddressSchema, emailCodeSchema } from '@faxwren/domain/emailToFax.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FormField, TextButton, toast } from '../../components';
+import { Dialog, FormField, FormProblem, TextButton, toast } from '../../components';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import {
   useConfirmEmailCodeMutation,
   useSendEmailCodeMutation,
 } from '../../services/Email/emailApi';
-import { inForm } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 /** Asks for an address, then for the code that was emailed to it. */
 export function AddAddressDialog({ onClose }) {
   const { t } = useTranslation('email');
   const [address, setAddress] = useState(null);
-  const codeForm = useSecretForm({
+  const codeForm = useMutationForm({
     schema: emailCodeSchema,
     mutation: useConfirmEmailCodeMutation(),
     onDone() {
@@ -22,7 +20,7 @@ export function AddAddressDialog({ onClose }) {
       onClose();
     },
   });
-  const addressForm = useSecretForm({
+  const addressForm = useMutationForm({
     schema: emailAddressSchema,
     mutation: useSendEmailCodeMutation(),
     onDone(_result, input) {
@@ -47,7 +45,7 @@ export function AddAddressDialog({ onClose }) {
       {address ? (
         <>
           <FormField
-            {...inForm(codeForm)}
+            {...codeForm.fieldProps()}
             name="code"
             label={t('add.code')}
             inputMode="numeric"
@@ -63,7 +61,7 @@ export function AddAddressDialog({ onClose }) {
         </>
       ) : (
         <FormField
-          {...inForm(addressForm)}
+          {...addressForm.fieldProps()}
           name="address"
           label={t('add.address')}
           inputMode="email"
@@ -73,7 +71,7 @@ export function AddAddressDialog({ onClose }) {
           autoFocus
         />
       )}
-      <Problem error={addressForm.error ?? codeForm.error} />
+      <FormProblem error={addressForm.error ?? codeForm.error} />
     </Dialog>
   );
 }

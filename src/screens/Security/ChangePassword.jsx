@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
-import { Button, Card, InnerFrame, Notice, toast } from '../../components';
+import { Button, Card, FormProblem, InnerFrame, Notice, toast } from '../../components';
 import { selectUser } from '../../features/Session/sessionSlice';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useChangePasswordMutation } from '../../services/Auth/authApi';
 import { useChangeVaultPasswordMutation } from '../../services/Security/securityApi';
 import { NewPasswordFields, PasswordField } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
 import { currentPasswordSchema, newPasswordForm } from '../Auth/schemas';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 const FIELDS = { password: currentPasswordSchema, repeat: z.string() };
 
@@ -16,13 +15,13 @@ const FIELDS = { password: currentPasswordSchema, repeat: z.string() };
 function ChangeForm({ texts, autoComplete, mutation, onDone }) {
   const { t } = useTranslation('security');
   const { email } = useSelector(selectUser);
-  const form = useSecretForm({ schema: newPasswordForm(FIELDS, email), mutation, onDone });
+  const form = useMutationForm({ schema: newPasswordForm(FIELDS, email), mutation, onDone });
   return (
     <InnerFrame
       title={t(`${texts}.change`)}
       footer={
         <>
-          <Problem error={form.error} />
+          <FormProblem error={form.error} />
           <Button label={t('password.submit')} busy={form.isBusy} onPress={form.submit} />
         </>
       }

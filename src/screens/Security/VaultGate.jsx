@@ -2,16 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
-import { AuthFrame, Button, FormField, TextButton, toast } from '../../components';
+import { AuthFrame, Button, FormField, FormProblem, TextButton, toast } from '../../components';
 import { selectUser } from '../../features/Session/sessionSlice';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import {
   useRecoverVaultMutation,
   useUnlockVaultMutation,
 } from '../../services/Security/securityApi';
-import { inForm, NewPasswordFields, PasswordField } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
+import { NewPasswordFields, PasswordField } from '../Auth/Fields';
 import { newPasswordForm, passwordForm } from '../Auth/schemas';
-import { useSecretForm } from '../Auth/useSecretForm';
 import { SignOutLink } from './SignOutLink';
 
 const RECOVERY_FIELDS = {
@@ -21,12 +20,12 @@ const RECOVERY_FIELDS = {
 
 function Unlock({ onRecover }) {
   const { t } = useTranslation('security');
-  const form = useSecretForm({ schema: passwordForm, mutation: useUnlockVaultMutation() });
+  const form = useMutationForm({ schema: passwordForm, mutation: useUnlockVaultMutation() });
   return (
     <AuthFrame title={t('gate.title')} message={t('gate.message')} footer={<SignOutLink />}>
       <PasswordField form={form} label={t('vault.name')} autoComplete="off" autoFocus />
       <TextButton label={t('recover.title')} className="-my-2 self-end" onPress={onRecover} />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
       <Button
         label={t('gate.submit')}
         icon="lock-open-outline"
@@ -40,7 +39,7 @@ function Unlock({ onRecover }) {
 function Recover({ onBack }) {
   const { t } = useTranslation('security');
   const { email } = useSelector(selectUser);
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema: newPasswordForm(RECOVERY_FIELDS, email),
     mutation: useRecoverVaultMutation(),
     onDone: ({ recoveryCodesLeft }) =>
@@ -49,7 +48,7 @@ function Recover({ onBack }) {
   return (
     <AuthFrame title={t('recover.title')} message={t('recover.message')} footer={<SignOutLink />}>
       <FormField
-        {...inForm(form, 'newPassword')}
+        {...form.fieldProps('newPassword')}
         name="code"
         label={t('recover.code')}
         placeholder={t('recover.example')}
@@ -65,7 +64,7 @@ function Recover({ onBack }) {
         label={t('vault.new')}
         repeatLabel={t('vault.repeat')}
       />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
       <Button
         label={t('recover.submit')}
         className="mt-1"

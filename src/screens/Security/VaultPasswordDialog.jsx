@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components';
+import { Dialog, FormProblem } from '../../components';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { PasswordField } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
 import { passwordForm } from '../Auth/schemas';
-import { useSecretForm } from '../Auth/useSecretForm';
 
 /** Asks for the vault password, and gives it to the mutation that `useMutation` makes. */
 export function VaultPasswordDialog({
@@ -15,7 +14,7 @@ export function VaultPasswordDialog({
   ...dialog
 }) {
   const { t } = useTranslation('security');
-  const form = useSecretForm({ schema: passwordForm, mutation: useMutation(), onDone });
+  const form = useMutationForm({ schema: passwordForm, mutation: useMutation(), onDone });
   return (
     <Dialog
       icon={destructive ? 'lock-open-outline' : 'lock-closed-outline'}
@@ -33,7 +32,7 @@ export function VaultPasswordDialog({
       {...dialog}
     >
       <PasswordField form={form} label={t('vault.name')} autoComplete="off" autoFocus />
-      <Problem error={form.error} />
+      <FormProblem error={form.error} />
     </Dialog>
   );
 }

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
-import { Button, Card, InnerFrame, SettingRow, toast } from '../../components';
+import { Button, Card, FormProblem, InnerFrame, SettingRow, toast } from '../../components';
 import { selectUser } from '../../features/Session/sessionSlice';
+import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSetVaultPasswordMutation } from '../../services/Security/securityApi';
 import { NewPasswordFields } from '../Auth/Fields';
-import { Problem } from '../Auth/Problem';
 import { newPasswordForm } from '../Auth/schemas';
-import { useSecretForm } from '../Auth/useSecretForm';
 import { RecoveryCodesDialog } from './RecoveryCodesDialog';
 
 const POINTS = {
@@ -22,7 +21,7 @@ export function VaultSetup({ navigation }) {
   const { t } = useTranslation('security');
   const { email } = useSelector(selectUser);
   const [codes, setCodes] = useState(null);
-  const form = useSecretForm({
+  const form = useMutationForm({
     schema: newPasswordForm({ repeat: z.string() }, email),
     mutation: useSetVaultPasswordMutation(),
     onDone: ({ recoveryCodes }) => setCodes(recoveryCodes),
@@ -42,7 +41,7 @@ export function VaultSetup({ navigation }) {
       subtitle={t('vault.pitch')}
       footer={
         <>
-          <Problem error={form.error} />
+          <FormProblem error={form.error} />
           <Button label={t('setup.submit')} busy={form.isBusy} onPress={form.submit} />
         </>
       }

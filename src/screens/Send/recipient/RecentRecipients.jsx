@@ -13,6 +13,7 @@ import {
   Touchable,
 } from '../../../components';
 import { recipientTyped, selectDraft } from '../../../features/Draft';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRecipientsQuery } from '../../../services/Send/recipientsApi';
 import { formatWhen, joinDetails } from '../../../utils/format';
 import { RecipientForm } from './RecipientForm';
@@ -62,6 +63,7 @@ export function RecentRecipients() {
   const { t } = useTranslation('send');
   const { to } = useSelector(selectDraft);
   const { data: recipients = [], isError, refetch } = useRecipientsQuery();
+  const isOnline = useIsOnline();
   const [showsAll, setShowsAll] = useState(false);
   const [edited, setEdited] = useState(null);
 
@@ -74,7 +76,7 @@ export function RecentRecipients() {
 
   return (
     <>
-      {isError && (
+      {isError && isOnline && (
         <Notice
           tone="neutral"
           message={t('recipient.recentFailed')}

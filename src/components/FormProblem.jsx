@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
+import { Notice } from './Notice';
 
 const FEW_TRIES = 2;
 
@@ -29,8 +29,8 @@ function Lockout({ seconds, action }) {
   );
 }
 
-/** Why a password form was turned down. A lockout counts down, and may offer `lockoutAction`. */
-export function Problem({ error, lockoutAction }) {
+/** Why a form was turned down. A lockout counts down, and may offer `lockoutAction`. */
+export function FormProblem({ error, lockoutAction }) {
   const { t } = useTranslation('auth');
   if (!error || error.code === 'canceled') return null;
 

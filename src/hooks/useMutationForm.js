@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 /** A form of text fields that feeds one mutation. `onDone` gets the mutation's result. */
-export function useSecretForm({ schema, mutation, initial, onDone }) {
+export function useMutationForm({ schema, mutation, initial, onDone }) {
   const [send, { error, isLoading }] = mutation;
   const blank = Object.fromEntries(Object.keys(schema.shape).map((name) => [name, '']));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { ...blank, ...initial } });
@@ -14,5 +14,13 @@ export function useSecretForm({ schema, mutation, initial, onDone }) {
     if (!result.error) onDone?.(result.data, input);
   });
 
-  return { ...form, submit, error, isBusy: isLoading };
+  /** Enter moves to the field named `next`, or sends the form from its last field. */
+  const fieldProps = (next) => ({
+    control: form.control,
+    enterKeyHint: next ? 'next' : 'go',
+    submitBehavior: next ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing: next ? () => form.setFocus(next) : submit,
+  });
+
+  return { ...form, fieldProps, submit, error, isBusy: isLoading };
 }
