@@ -1,5 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { IconBadge } from './Icon';
 import { Divider } from './Rules';
 import { Text } from './Text';
 
@@ -19,6 +20,19 @@ export function Card({ divided = false, inset = false, className = '', children,
           ))
         : children}
     </View>
+  );
+}
+
+/** How a fax or a push stands, above the lines that say which one it is. */
+export function OutcomeCard({ icon, tone, title, children }) {
+  return (
+    <Card className="items-center gap-1 py-5">
+      <IconBadge icon={icon} tone={tone} size={68} />
+      <Text variant="title" level={2} aria-live="polite" className="mt-1 text-center">
+        {title}
+      </Text>
+      {children}
+    </Card>
   );
 }
 

@@ -1,6 +1,6 @@
 export { useConfirm } from '../context/ConfirmContext';
 export { Button, IconButton, TextButton } from './Button';
-export { Card, Section } from './Card';
+export { Card, OutcomeCard, Section } from './Card';
 export { Chip } from './Chip';
 export { ChoiceCard, ChoiceGroup } from './ChoiceCard';
 export { ConfirmProvider } from './ConfirmProvider';

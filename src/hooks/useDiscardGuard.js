@@ -2,20 +2,26 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../context/ConfirmContext';
 
-/** Asks before the screen is left with unsaved typing. */
-export function useDiscardGuard(isDirty) {
+/** Wraps `close` so that it first asks about any unsaved typing. */
+export function useGuardedClose(isDirty, close) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    const discard = await confirm({
+  return async (...args) => {
+    const question = {
       title: t('discard.title'),
       message: t('discard.message'),
       confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
       destructive: true,
-    });
-    if (discard) navigation.dispatch(data.action);
-  });
+    };
+    if (!isDirty || (await confirm(question))) close(...args);
+  };
+}
+
+/** Asks before the screen is left with unsaved typing. */
+export function useDiscardGuard(isDirty) {
+  const navigation = useNavigation();
+  const leave = useGuardedClose(isDirty, ({ data }) => navigation.dispatch(data.action));
+  usePreventRemove(isDirty, leave);
 }

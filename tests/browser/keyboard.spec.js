@@ -57,10 +57,10 @@ test('by keyboard alone, a misdialled fax is sent to the right number, with proo
   expect(await stack.calls(right)).toMatchObject([{ code: 'delivered', pagesSent: 2 }]);
 
   await test.step('a menu closes on Escape, and gives the focus back', async () => {
-    await activate(button(page, 'More actions'));
+    await activate(button(page, 'More'));
     await expect(page.getByRole('dialog')).toBeVisible();
     await page.keyboard.press('Escape');
-    await expect(button(page, 'More actions')).toBeFocused();
+    await expect(button(page, 'More')).toBeFocused();
   });
 
   await page.keyboard.press('Enter');

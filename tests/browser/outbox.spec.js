@@ -45,7 +45,7 @@ test('a cut-off fax is retried, canceled, delivered and then deleted', async ({
   await expect(page.getByRole('img', { name: /page 1/i })).toBeVisible();
   await press('Back');
 
-  await press('More actions');
+  await press('More');
   await press('Delete fax');
   await confirm('Delete');
   await expect(page.getByText('Nothing sent yet')).toBeVisible();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../components';
+import { FaxMenu } from '../Faxes/FaxMenu';
 import { FaxContent } from './FaxContent';
-import { FaxMenu } from './FaxMenu';
 import { FaxNotOpen } from './FaxNotOpen';
 import { useFaxActions } from './useFaxActions';
 import { useOpenFax } from './useOpenFax';
@@ -11,7 +11,7 @@ import { useOpenFax } from './useOpenFax';
 function Toolbar({ fax, onClose }) {
   const { t } = useTranslation('inbox');
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const { forward, reply, share, ...others } = useFaxActions(fax, onClose);
+  const { forward, reply, share, markUnread } = useFaxActions(fax, onClose);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       {forward && <Button size="small" {...forward} />}
@@ -20,12 +20,18 @@ function Toolbar({ fax, onClose }) {
       <View className="ml-auto flex-row">
         <IconButton
           icon="ellipsis-horizontal"
-          label={t('actions.more')}
+          label={t('more')}
           onPress={() => setMenuOpen(true)}
         />
         <IconButton icon="close" label={t('fax.close')} onPress={onClose} />
       </View>
-      <FaxMenu fax={fax} {...others} visible={isMenuOpen} onClose={() => setMenuOpen(false)} />
+      <FaxMenu
+        fax={fax}
+        actions={[markUnread]}
+        onDeleted={onClose}
+        visible={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
+      />
     </View>
   );
 }

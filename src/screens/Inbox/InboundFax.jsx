@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, InnerFrame } from '../../components';
+import { FaxMenu } from '../Faxes/FaxMenu';
 import { FaxContent } from './FaxContent';
-import { FaxMenu } from './FaxMenu';
 import { FaxNotOpen } from './FaxNotOpen';
 import { useFaxActions } from './useFaxActions';
 import { useIsSplit } from './useIsSplit';
@@ -13,13 +13,13 @@ import { useOpenFax } from './useOpenFax';
 function OpenFaxScreen({ fax, onClose }) {
   const { t } = useTranslation('inbox');
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const { forward, share, ...others } = useFaxActions(fax, onClose);
+  const { forward, share, reply, markUnread } = useFaxActions(fax, onClose);
   return (
     <InnerFrame
       title={t('fax.title')}
       action={{
         icon: 'ellipsis-horizontal',
-        label: t('actions.more'),
+        label: t('more'),
         variant: 'secondary',
         onPress: () => setMenuOpen(true),
       }}
@@ -33,7 +33,13 @@ function OpenFaxScreen({ fax, onClose }) {
       }
     >
       <FaxContent fax={fax} />
-      <FaxMenu fax={fax} {...others} visible={isMenuOpen} onClose={() => setMenuOpen(false)} />
+      <FaxMenu
+        fax={fax}
+        actions={[reply, markUnread]}
+        onDeleted={onClose}
+        visible={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
+      />
     </InnerFrame>
   );
 }

@@ -1,36 +1,20 @@
-import { mayHaveArrived } from '@faxwren/domain/faxState.js';
+import { isInFlight, mayHaveArrived } from '@faxwren/domain/faxState.js';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  ActionSheet,
-  Button,
-  EmptyState,
-  ErrorState,
-  InnerFrame,
-  Notice,
-  SkeletonList,
-} from '../../components';
-import { usePorts } from '../../context/PortsContext';
+import { Button, EmptyState, ErrorState, InnerFrame, Notice, SkeletonList } from '../../components';
 import { useFaxQuery, useFaxViewQuery } from '../../services/Faxes/faxApi';
 import { useAttemptsQuery } from '../../services/Outbox/outboxApi';
-import { PushSheet } from '../Integrations/PushSheet';
+import { FaxMenu } from '../Faxes/FaxMenu';
 import { Timeline } from './Timeline';
 import { FactsCard, StatusCard } from './TransmissionCards';
 import { useTransmissionActions } from './useTransmissionActions';
 
-function TransmissionDetail({ fax, attempts }) {
+function TransmissionDetail({ fax, attempts, onDeleted }) {
   const { t } = useTranslation('outbox');
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const [isPushOpen, setPushOpen] = useState(false);
-  const { config } = usePorts();
   const [main, second, ...others] = useTransmissionActions(fax);
-  const pushToTool = config.isDashboard && {
-    title: t('integrations:sheet.title'),
-    icon: 'git-network-outline',
-    onPress: () => setPushOpen(true),
-  };
   const menu = {
     icon: 'ellipsis-horizontal',
     label: t('more'),
@@ -41,7 +25,7 @@ function TransmissionDetail({ fax, attempts }) {
   return (
     <InnerFrame
       title={t('transmission')}
-      action={others.length > 0 && menu}
+      action={!isInFlight(fax) && menu}
       footer={
         <View className="flex-row flex-wrap gap-3">
           <Button className="grow basis-60" {...main} />
@@ -58,21 +42,13 @@ function TransmissionDetail({ fax, attempts }) {
       )}
       <Timeline fax={fax} attempts={attempts} />
       <FactsCard fax={fax} />
-      <ActionSheet
+      <FaxMenu
+        fax={fax}
+        actions={others}
         visible={isMenuOpen}
-        title={t('more')}
         onClose={() => setMenuOpen(false)}
-        actions={[
-          pushToTool,
-          ...others.map(({ label, icon, tone, onPress }) => ({
-            title: label,
-            icon,
-            tone,
-            onPress,
-          })),
-        ]}
+        onDeleted={onDeleted}
       />
-      {isPushOpen && <PushSheet faxId={fax.id} visible onClose={() => setPushOpen(false)} />}
     </InnerFrame>
   );
 }
@@ -85,9 +61,16 @@ export function Transmission({ navigation, route }) {
   const audited = view.currentData ? { faxId } : skipToken;
   const fax = useFaxQuery(audited);
   const attempts = useAttemptsQuery(audited);
+  const openOutbox = () => navigation.navigate('Outbox');
 
   if (fax.currentData?.direction === 'out' && attempts.currentData) {
-    return <TransmissionDetail fax={fax.currentData} attempts={attempts.currentData} />;
+    return (
+      <TransmissionDetail
+        fax={fax.currentData}
+        attempts={attempts.currentData}
+        onDeleted={openOutbox}
+      />
+    );
   }
 
   const failed = [view, fax, attempts].find(({ isError }) => isError);
@@ -103,7 +86,7 @@ export function Transmission({ navigation, route }) {
           tone="neutral"
           title={t('gone.title')}
           message={t('gone.message')}
-          action={{ label: t('gone.action'), onPress: () => navigation.navigate('Outbox') }}
+          action={{ label: t('gone.action'), onPress: openOutbox }}
         />
       )}
       {!isGone &&

@@ -1,18 +1,14 @@
 import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import { isInFlight } from '@faxwren/domain/faxState.js';
 import { useTranslation } from 'react-i18next';
-import { Card, FaxIdRow, IconBadge, Text, ValueRow } from '../../components';
+import { Card, FaxIdRow, OutcomeCard, Text, ValueRow } from '../../components';
 import { formatCost, formatDate, formatMoney, formatZonedDateTime } from '../../utils/format';
 import { STATUS_LOOKS } from './statusLooks';
 
 export function StatusCard({ fax }) {
   const { t } = useTranslation('outbox');
   return (
-    <Card className="items-center gap-1 py-5">
-      <IconBadge {...STATUS_LOOKS[fax.status]} size={68} />
-      <Text variant="title" level={2} aria-live="polite" className="mt-1">
-        {t(`status.${fax.status}`)}
-      </Text>
+    <OutcomeCard {...STATUS_LOOKS[fax.status]} title={t(`status.${fax.status}`)}>
       {fax.remoteName ? (
         <Text variant="label" className="w-full text-center">
           {fax.remoteName}
@@ -21,7 +17,7 @@ export function StatusCard({ fax }) {
       <Text variant="small" tone="muted" selectable>
         {formatFaxNumber(fax.remoteNumber)}
       </Text>
-    </Card>
+    </OutcomeCard>
   );
 }
 

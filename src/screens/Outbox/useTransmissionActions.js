@@ -5,17 +5,16 @@ import { SHARED_REFUSALS } from '@faxwren/domain/refusal.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast, useConfirm } from '../../components';
-import { useSharePdf } from '../../hooks/useSharePdf';
-import { useStartFax } from '../../hooks/useStartFax';
 import { useToastedMutation } from '../../hooks/useToastedMutation';
 import { useAccountQuery } from '../../services/Account/accountApi';
-import { useDeleteFaxMutation } from '../../services/Faxes/faxApi';
 import {
   useCancelFaxMutation,
   useRetryFaxMutation,
   useShareReceiptMutation,
 } from '../../services/Outbox/outboxApi';
 import { formatCost } from '../../utils/format';
+import { useSharePdf } from '../Faxes/useSharePdf';
+import { useStartFax } from '../Faxes/useStartFax';
 
 const WRONG_NUMBER = ['not_fax', 'invalid_number'];
 
@@ -73,27 +72,6 @@ function useCancel(fax) {
   return { label: t('stop.action'), icon: 'close-circle-outline', busy: isLoading, onPress };
 }
 
-function useDelete(fax) {
-  const { t } = useTranslation('outbox');
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const [deleteFax] = useToastedMutation(useDeleteFaxMutation(), t('remove.done'));
-
-  async function onPress() {
-    const question = {
-      icon: 'trash-outline',
-      title: t('remove.title'),
-      message: t('remove.message'),
-      confirmLabel: t('delete'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    const { error } = await deleteFax({ faxId: fax.id });
-    if (!error) navigation.navigate('Outbox');
-  }
-  return { label: t('remove.action'), icon: 'trash-outline', tone: 'danger', onPress };
-}
-
 function useReceipt(fax) {
   const { t } = useTranslation('outbox');
   const [shareReceipt, { isLoading }] = useToastedMutation(useShareReceiptMutation());
@@ -119,12 +97,11 @@ export function useTransmissionActions(fax) {
   const receipt = useReceipt(fax);
   const sharePdf = useSharePdf(fax);
   const cancel = useCancel(fax);
-  const remove = useDelete(fax);
 
   if (isInFlight(fax)) return canCancel(fax) ? [viewPages, cancel] : [viewPages];
-  if (!canRetry(fax)) return [receipt, viewPages, sharePdf, sendElsewhere, remove];
+  if (!canRetry(fax)) return [receipt, viewPages, sharePdf, sendElsewhere];
   const remedies = WRONG_NUMBER.includes(fax.resultCode)
     ? [sendElsewhere, retry]
     : [retry, sendElsewhere];
-  return [...remedies, receipt, viewPages, sharePdf, remove].filter(Boolean);
+  return [...remedies, receipt, viewPages, sharePdf].filter(Boolean);
 }

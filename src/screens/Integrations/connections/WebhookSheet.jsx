@@ -4,7 +4,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, FormField, Sheet, Text, useConfirm } from '../../../components';
+import { Button, Card, FormField, Sheet, Text } from '../../../components';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import { useConnectByUrlMutation } from '../../../services/Integrations/connectionsApi';
 import { StepNumber } from '../StepNumber';
 import { aboutTool } from '../wording';
@@ -12,7 +13,6 @@ import { useConnected } from './useConnected';
 
 export function WebhookSheet({ tool, connection, onClose }) {
   const { t } = useTranslation('integrations');
-  const confirm = useConfirm();
   const onConnected = useConnected();
   const [connectByUrl, { isLoading }] = useConnectByUrlMutation();
   const {
@@ -32,16 +32,7 @@ export function WebhookSheet({ tool, connection, onClose }) {
     onConnected(data);
   });
 
-  async function dismiss() {
-    const question = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
-  }
+  const dismiss = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

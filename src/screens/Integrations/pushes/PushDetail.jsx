@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  IconBadge,
   Notice,
+  OutcomeCard,
   QueryState,
   Section,
   SettingRow,
@@ -81,15 +81,11 @@ function Story({ push }) {
   const { label, tone, icon } = resultOf(push);
   return (
     <>
-      <Card className="items-center gap-1 py-6">
-        <IconBadge icon={icon} tone={tone} size={72} />
-        <Text variant="title" level={2} className="mt-2 text-center">
-          {label}
-        </Text>
+      <OutcomeCard icon={icon} tone={tone} title={label}>
         <Text variant="small" tone="muted" className="w-full text-center">
           {destinationOf(push)}
         </Text>
-      </Card>
+      </OutcomeCard>
       {push.reason && <Notice tone={tone} message={reasonOf(push.reason, push)} />}
       {push.status === 'done' &&
         push.notes.map((note) => <Notice key={note} message={reasonOf(note, push)} />)}

@@ -2,7 +2,8 @@ import { formatFaxNumber } from '@faxwren/domain/faxNumber.js';
 import { MAX_NAME_LENGTH } from '@faxwren/domain/limits.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, Sheet, TextButton, toast, useConfirm } from '../../../components';
+import { Button, Field, Sheet, TextButton, toast } from '../../../components';
+import { useGuardedClose } from '../../../hooks/useDiscardGuard';
 import {
   useNameRecipientMutation,
   useRemoveRecipientMutation,
@@ -10,11 +11,11 @@ import {
 
 export function RecipientForm({ recipient, onClose }) {
   const { t } = useTranslation('send');
-  const confirm = useConfirm();
   const [typed, setTyped] = useState(recipient.name ?? '');
   const [nameRecipient, naming] = useNameRecipientMutation();
   const [removeRecipient, removal] = useRemoveRecipientMutation();
   const name = typed.trim() || null;
+  const close = useGuardedClose(name !== recipient.name, onClose);
 
   async function save() {
     if (!(await nameRecipient({ id: recipient.id, name })).error) onClose();
@@ -24,17 +25,6 @@ export function RecipientForm({ recipient, onClose }) {
     if ((await removeRecipient(recipient.id)).error) return;
     onClose();
     toast.success(t('recipient.removed'));
-  }
-
-  async function close() {
-    const question = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    };
-    if (name === recipient.name || (await confirm(question))) onClose();
   }
 
   return (

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useConfirm } from '../context/ConfirmContext';
-import { selectHasDraft } from '../features/Draft';
-import { useStartFaxMutation } from '../services/Faxes/faxApi';
-import { useToastedMutation } from './useToastedMutation';
+import { useConfirm } from '../../context/ConfirmContext';
+import { selectHasDraft } from '../../features/Draft';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
+import { useStartFaxMutation } from '../../services/Faxes/faxApi';
 
 /**
  * Button props that open Send with the pages of `start.fax`, or addressed to `start.to`.

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useShareFaxMutation } from '../services/Faxes/faxApi';
-import { useToastedMutation } from './useToastedMutation';
+import { useToastedMutation } from '../../hooks/useToastedMutation';
+import { useShareFaxMutation } from '../../services/Faxes/faxApi';
 
 /** Button props that share a sent or received fax's pages. */
 export function useSharePdf(fax) {
