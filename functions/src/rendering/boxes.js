@@ -1,3 +1,5 @@
+const MAX_SEPARATE_BOXES = 500;
+
 const right = (box) => box.left + box.width;
 const bottom = (box) => box.top + box.height;
 
@@ -13,6 +15,8 @@ function combine(a, b, near, far) {
 
 /** Boxes that lie apart give a negative width or height: the gap between them. */
 export const intersection = (a, b) => combine(a, b, Math.max, Math.min);
+
+const union = (a, b) => combine(a, b, Math.min, Math.max);
 
 export const turned = ({ width, height }, degrees) =>
   degrees % 180 ? { width: height, height: width } : { width, height };
@@ -30,7 +34,8 @@ export function joinTouching(boxes) {
   for (const box of boxes) {
     const neighbours = joined.filter((other) => touches(box, other));
     joined = joined.filter((other) => !neighbours.includes(other));
-    joined.push(neighbours.reduce((a, b) => combine(a, b, Math.min, Math.max), box));
+    joined.push(neighbours.reduce(union, box));
+    if (joined.length > MAX_SEPARATE_BOXES) return [boxes.reduce(union)];
   }
   return joined;
 }

@@ -1,6 +1,6 @@
 export const WHITE = 255;
 
-const roundUp = (value, step) => Math.ceil(value / step) * step;
+const roundUp = (value, step) => (Math.ceil(value / step) * step) | 0;
 
 /**
  * A white greyscale page, padded to whole bitmap words and whole tiles. `quads` is the same dots as
@@ -15,6 +15,12 @@ export function blankCanvas({ width, height }, allocate = (length) => new Uint8A
 export function canvasOver(data, { width, height, stride, rows }) {
   const quads = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
   return { data, quads, width, height, stride, rows };
+}
+
+export function fillBox({ data, stride }, { left, top, width, height }, tone) {
+  for (let y = top; y < top + height; y++) {
+    data.fill(tone, y * stride + left, y * stride + left + width);
+  }
 }
 
 export function paste(canvas, { data, width, height }, { left, top }) {

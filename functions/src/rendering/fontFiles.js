@@ -12,6 +12,7 @@ export const FONTS = {
   inter: google('inter', 'Inter', '400Regular'),
   interBold: google('inter', 'Inter', '600SemiBold'),
   arimo: google('arimo', 'Arimo', '400Regular'),
+  arimoBold: google('arimo', 'Arimo', '700Bold'),
   japanese: google('noto-sans-jp', 'NotoSansJP', '400Regular'),
   chinese: google('noto-sans-sc', 'NotoSansSC', '400Regular'),
   korean: google('noto-sans-kr', 'NotoSansKR', '400Regular'),

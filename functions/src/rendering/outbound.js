@@ -1,10 +1,11 @@
-import { limitProblem } from '@faxwren/domain/limits.js';
+import { limitProblem, MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { toBilevel } from './bilevel/index.js';
 import { countBlack } from './format/bitmap.js';
 import { encodeG4, withBlankRowsAbove } from './format/g4.js';
 import { writeDocument } from './format/tiff.js';
 import { FAX_DPI, FAX_WIDTH, HEADER_ROWS, placePage } from './layout.js';
+import { MAX_SOURCE_PAGES } from './limits.js';
 import { openSource, withSource } from './sources/open.js';
 
 // About the ink of a page number, or of a scanner's dust.
@@ -12,9 +13,8 @@ const BLANK_DOTS = 400;
 const DARK_SHARE = 0.5;
 
 function warningFor(bitmap, box) {
-  const black = countBlack(bitmap);
-  if (black < BLANK_DOTS) return 'blank';
-  return black > box.width * box.height * DARK_SHARE ? 'dark' : null;
+  if (countBlack(bitmap, { enough: BLANK_DOTS }) < BLANK_DOTS) return 'blank';
+  return countBlack(bitmap, { oneIn: 23 }) > box.width * box.height * DARK_SHARE ? 'dark' : null;
 }
 
 async function renderPage(page, rotation) {
@@ -77,10 +77,14 @@ export async function renderFax({ sources, pages }, report) {
   }
 }
 
-export function inspectSource({ bytes }) {
+export function inspectSource({ bytes }, report) {
   checkLimits({ byteCount: bytes.length });
-  return withSource(bytes, async ({ kind, pageCount, verify }) => {
-    await verify();
+  return withSource(bytes, async ({ kind, pageCount, verifyPage }) => {
+    if (pageCount > MAX_SOURCE_PAGES) throw refusal('too_many_pages');
+    for (let index = 0; index < Math.min(pageCount, MAX_FAX_PAGES); index++) {
+      await verifyPage(index);
+      report(index + 1, pageCount);
+    }
     return { kind, pageCount };
   });
 }

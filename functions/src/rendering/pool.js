@@ -17,11 +17,12 @@ async function startPool() {
 /** Its clocks start at the first `tick`, so time spent waiting for a free worker doesn't count. */
 function createWatchdog({ pageSeconds, totalSeconds }) {
   const controller = new AbortController();
-  const abortIn = (seconds) => setTimeout(() => controller.abort(), seconds * 1000);
+  const abortIn = (seconds) => setTimeout(() => controller.abort(tooComplex()), seconds * 1000);
   let pageTimer;
   let totalTimer;
   return {
     signal: controller.signal,
+    abort: (reason) => controller.abort(reason),
     tick() {
       clearTimeout(pageTimer);
       pageTimer = abortIn(pageSeconds);
@@ -34,13 +35,16 @@ function createWatchdog({ pageSeconds, totalSeconds }) {
   };
 }
 
-/** Runs one of worker.js's tasks. A worker that overruns its time is ended and replaced. */
+const refusalFrom = ({ code, message, options }) => new Refusal(code, message, options);
+
+/** Runs one of worker.js's tasks. A worker that overruns its time or memory is replaced. */
 export async function inWorker(task, input, options = {}) {
   const { onProgress, pageSeconds = MAX_PAGE_SECONDS, totalSeconds = MAX_FAX_SECONDS } = options;
   const workers = await (pool ??= startPool());
   const watchdog = createWatchdog({ pageSeconds, totalSeconds });
   const { port1: listener, port2: port } = new MessageChannel();
-  const hear = ({ done, total }) => {
+  const hear = ({ done, total, refused }) => {
+    if (refused) return watchdog.abort(refusalFrom(refused));
     watchdog.tick();
     if (done > 0) onProgress?.(done, total);
   };
@@ -53,10 +57,10 @@ export async function inWorker(task, input, options = {}) {
     );
     // The result comes by another port, and can overtake the last reports.
     for (let late; (late = receiveMessageOnPort(listener));) hear(late.message);
-    if (refused) throw new Refusal(refused.code, refused.message, refused.options);
+    if (refused) throw refusalFrom(refused);
     return result;
   } catch (error) {
-    throw watchdog.signal.aborted ? tooComplex() : error;
+    throw watchdog.signal.aborted ? watchdog.signal.reason : error;
   } finally {
     watchdog.stop();
     listener.close();

@@ -19,6 +19,9 @@ export default async function runTask({ task, input, port }) {
     if (!(error instanceof Refusal)) throw error;
     // An error loses its class and fields on the way between threads.
     const { code, message, status, details } = error;
-    return { refused: { code, message, options: { status, ...details } } };
+    const refused = { code, message, options: { status, ...details } };
+    if (code !== 'too_complex') return { refused };
+    // WebAssembly never gives memory back, so this thread asks to be ended.
+    return new Promise(() => port.postMessage({ refused }));
   }
 }

@@ -1,10 +1,11 @@
 import { degrees, grayscale } from 'pdf-lib';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { photo } from '../../support/documents.js';
+import { greyPage, photo } from '../../support/documents.js';
 import { dotsOf, inkIn, startReader } from '../../support/faxPixels.js';
 import {
   hardShadow,
+  lineOfWords,
   paleTextPage,
   photographedPage,
   shadedFormPage,
@@ -52,6 +53,53 @@ test('a tilted page under a hard shadow is straightened and loses at most 2% of 
   expect(
     inkIn(await dotsOf(document), { top: 0.93, bottom: 0.98, left: 0.02, right: 0.98 }).share,
   ).toBeLessThan(0.001);
+});
+
+test('the corner of a soft shadow is not taken for a photograph', async () => {
+  const ramp = (distance) => 1 / (1 + Math.exp(-distance / 0.016));
+  const light = (x, y) => 215 - 120 * ramp(x - 0.35) * ramp(y - 0.4);
+  const [shaded, even] = [await photographedPage(light), await photographedPage(() => 215)];
+  const CORNER = { left: 0.25, right: 0.5, top: 0.3, bottom: 0.55 };
+  const blackDots = async ({ bytes }) => inkIn(await renderedDots(bytes), CORNER).count;
+  expect((await blackDots(shaded)) / (await blackDots(even))).toBeLessThan(1.1);
+});
+
+test('white text on thin mid-tone bars can be read in a tilted photo', async () => {
+  const lines = [0.4, 0.5, 0.57, 0.65].map((tone, at) => ({ tone, text: lineOfWords(at) }));
+  const bytes = await onePage(({ page, font }) => {
+    lines.forEach(({ tone, text }, at) => {
+      const y = 600 - 50 * at;
+      page.drawRectangle({ x: 50, y: y - 6, width: 512, height: 19, color: grayscale(tone) });
+      page.drawText(text, { x: 58, y, font, size: 11, color: grayscale(1) });
+    });
+  });
+  const { data, ...size } = await greyPage(bytes, { width: 1700, height: 2200 });
+  const tilted = sharp(data, { raw: { ...size, channels: 1 } }).rotate(1, { background: 'white' });
+  const document = await rendered(await tilted.blur(0.7).linear(0.68, 20).jpeg().toBuffer());
+
+  const straight = await sharp(document).rotate(-1, { background: 'white' }).png().toBuffer();
+  const words = lines.flatMap(({ text }) => text.split(' '));
+  expect(await reader.recall(straight, words)).toBeGreaterThanOrEqual(0.95);
+});
+
+test('a white heading on a photographed card outlives the whitening of the card', async () => {
+  const bytes = await onePage(({ page, font }) => {
+    page.drawRectangle({ x: 50, y: 300, width: 512, height: 400, color: grayscale(0.45) });
+    page.drawText('Harbor Health', { x: 90, y: 640, font, size: 20, color: grayscale(1) });
+    const body = Array.from({ length: 8 }, (_, at) => lineOfWords(at)).join('\n');
+    page.drawText(body, { x: 90, y: 560, font, size: 12 });
+  });
+  const { data, ...size } = await greyPage(bytes, { width: 1700, height: 2200 });
+  const grainy = data.map((tone, at) => 20 + 0.8 * tone + (at % 7));
+  const dots = await renderedDots(
+    await sharp(grainy, { raw: { ...size, channels: 1 } })
+      .png()
+      .toBuffer(),
+  );
+
+  const heading = inkIn(dots, { left: 0.13, right: 0.5, top: 0.16, bottom: 0.25 });
+  expect(heading.width).toBeGreaterThan(340);
+  expect(heading.count / (heading.width * heading.height)).toSatisfy((it) => it > 0.4 && it < 0.9);
 });
 
 test('a pale shape with nothing on it keeps its outline', async () => {

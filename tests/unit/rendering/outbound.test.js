@@ -1,3 +1,4 @@
+import { constants, deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -115,6 +116,26 @@ describe('refusals', () => {
       inWorker('renderFax', { sources: [endless] }, { pageSeconds: 0.5 }),
     ).rejects.toMatchObject({ code: 'too_complex' });
     expect(readDocument(await rendered(await textPdf()))).toHaveLength(1);
+  });
+
+  test('a page that inflates without end is stopped, and the next fax is rendered', async () => {
+    const spaces = deflateRawSync(Buffer.alloc(2 ** 24, ' '), {
+      finishFlush: constants.Z_FULL_FLUSH,
+    });
+    const fourGigabytes = Buffer.concat([Buffer.of(0x78, 0x9c), ...Array(256).fill(spaces)]);
+    const inflating = await onePage(({ pdf, page, add }) =>
+      page.node.addContentStream(add(pdf.context.stream(fourGigabytes, { Filter: 'FlateDecode' }))),
+    );
+    await expect(renderFax({ sources: [await textPdf(), inflating] })).rejects.toMatchObject({
+      code: 'too_complex',
+      details: { source: 1 },
+    });
+    expect(readDocument(await rendered(await textPdf()))).toHaveLength(1);
+  });
+
+  test('a file far longer than any fax is refused when it is added', async () => {
+    const long = await onePage(({ pdf }) => Array.from({ length: 1000 }, () => pdf.addPage()));
+    await expect(inspectSource(long)).rejects.toMatchObject({ code: 'too_many_pages' });
   });
 
   test('a spoiled file is rendered or refused, and never breaks the renderer', async () => {

@@ -1,3 +1,4 @@
+import { setEightDots } from '../format/bitmap.js';
 import { percentile } from './grid.js';
 import { TILE } from './tiles.js';
 
@@ -18,6 +19,8 @@ const SCREEN = Uint8Array.from([
 const GAMMA = 0.8;
 const MIN_RANGE = 128;
 const SHARPEN_DOTS = 3;
+// How far past black or white the sharpening can take a tone.
+const OVERSHOOT = 510;
 
 function toneCurve(tiles, photograph) {
   const white = Math.max(
@@ -27,31 +30,34 @@ function toneCurve(tiles, photograph) {
   const darkest = percentile(photograph, (tile) => tiles.darkest(tile), 0.02);
   const black = Math.min(darkest, white - MIN_RANGE);
   const curve = (_, tone) => 255 * (Math.max(0, tone - black) / (white - black)) ** GAMMA;
-  return Uint8ClampedArray.from({ length: 256 }, curve);
+  const tones = Uint8ClampedArray.from({ length: 256 }, curve);
+  const extended = new Uint8Array(256 + 2 * OVERSHOOT).fill(tones[0]).fill(tones[255], OVERSHOOT);
+  extended.set(tones, OVERSHOOT);
+  return extended;
 }
 
-/** Exaggerates edges, so that lettering and outlines show through the screen. */
-function sharpened(data, stride, at) {
-  const rows = SHARPEN_DOTS * stride;
-  if (at < rows || at + rows >= data.length) return data[at];
-  const around =
-    data[at - SHARPEN_DOTS] + data[at + SHARPEN_DOTS] + data[at - rows] + data[at + rows];
-  return Math.min(255, Math.max(0, 3 * data[at] - (around >> 1)));
+/** Eight dots. Edges are exaggerated, so that lettering and outlines show through the screen. */
+function screenRow({ data, stride }, start, curve, screenAt) {
+  const reach = SHARPEN_DOTS * stride;
+  const hasRoom = start >= reach && start + reach < data.length;
+  const across = hasRoom ? SHARPEN_DOTS : 0;
+  const down = hasRoom ? reach : 0;
+  let dots = 0;
+  for (let x = 0, at = start; x < 8; x++, at++) {
+    const around = data[at - across] + data[at + across] + data[at - down] + data[at + down];
+    const tone = curve[OVERSHOOT + 3 * data[at] - (around >> 1)];
+    dots = (dots << 1) | ((tone - SCREEN[screenAt + x]) >>> 31);
+  }
+  return dots;
 }
 
 /** Redraws a photograph's tiles in dots. */
 export function halftone({ words }, tiles, photograph) {
-  const { data, stride } = tiles.canvas;
+  const { canvas } = tiles;
   const curve = toneCurve(tiles, photograph);
   for (const tile of photograph) {
-    for (let y = 0, at = tiles.start(tile); y < TILE; y++, at += stride) {
-      let dots = 0;
-      for (let x = 0; x < TILE; x++) {
-        dots =
-          (dots << 1) | ((curve[sharpened(data, stride, at + x)] - SCREEN[y * TILE + x]) >>> 31);
-      }
-      const shift = 24 - (at & 31);
-      words[at >> 5] = (words[at >> 5] & ~(0xff << shift)) | (dots << shift);
+    for (let y = 0, at = tiles.start(tile); y < TILE; y++, at += canvas.stride) {
+      setEightDots(words, at, screenRow(canvas, at, curve, y * TILE));
     }
   }
 }

@@ -1,6 +1,7 @@
 import { WHITE } from '../canvas.js';
 import { measureBlocks } from './blocks.js';
 import { boundsOf, close, dilate, erode, percentile } from './grid.js';
+import { lightWritingOn, settleLightText } from './lightText.js';
 import { findPanels } from './panels.js';
 import { IMAGE_CONTRAST } from './threshold.js';
 import { brighter, darker, TILE } from './tiles.js';
@@ -10,7 +11,7 @@ const UNLIT = 64;
 const MAX_GAIN = 4;
 // As shares of the paper's tone.
 const DARKEST_SHADING = 0.55;
-const PALEST_UNDER_LIGHT_TEXT = 0.7;
+const PALEST_UNDER_LIGHT_TEXT = 0.8;
 
 const STRIP = { width: 32, height: 16 };
 const REACH = 15;
@@ -59,8 +60,9 @@ function paperUnderFills(tiles, area, inPhotograph) {
     if (tone < UNLIT && !hasDarkText && body.length > 0.9 * area.tiles.length) return WHITE;
     if (!isSunken && !isFlat) return 0;
     const paper = percentile(lit.filter(isInArea), (tile) => tiles.brightest[tile], 0.7);
+    const palest = panel.isReversed ? PALEST_UNDER_LIGHT_TEXT : DARKEST_SHADING;
     const isKept = hasLightText
-      ? isFlat || tone < PALEST_UNDER_LIGHT_TEXT * paper
+      ? isFlat || tone < palest * paper
       : (paper >= WHITE_ENOUGH || isWithin(bounds)) &&
         !hasDarkText &&
         (isBare || tone < DARKEST_SHADING * paper);
@@ -68,13 +70,19 @@ function paperUnderFills(tiles, area, inPhotograph) {
   }
 
   const papers = new Uint8Array(tiles.count);
+  const reversed = [];
   for (const panel of findPanels(tiles, inPhotograph)) {
     const paper = paperAround(panel);
-    if (paper === 0) continue;
+    if (paper === 0) {
+      reversed.push(...lightWritingOn(tiles, panel));
+      continue;
+    }
     for (const tile of panel.body) papers[tile] = paper;
     const middle = (paper + panel.tone) >> 1;
     for (const tile of panel.lit) papers[tile] = brighter(tiles.brightest[tile], middle);
+    if (panel.isReversed) reversed.push({ ...panel, paper });
   }
+  for (const tile of settleLightText(tiles, reversed, inPhotograph)) papers[tile] = WHITE;
   return papers;
 }
 
@@ -93,9 +101,9 @@ function measureShading(canvas, box) {
 
 const lift = (tone, paper, gain) => WHITE - darker(WHITE, (brighter(0, paper - tone) * gain) >> 8);
 
-function liftTile({ data, stride }, start, paper, gain) {
+function liftTile({ data, stride }, start, curve) {
   for (let y = 0, row = start; y < TILE; y++, row += stride) {
-    for (let at = row; at < row + TILE; at++) data[at] = lift(data[at], paper, gain);
+    for (let at = row; at < row + TILE; at++) data[at] = curve[data[at]];
   }
 }
 
@@ -115,6 +123,7 @@ export function evenOutLight(tiles, box, inPhotograph) {
   const inkless = close(area, 2);
   const [dimmest, brightest] = [erode(inkless, 1).values, dilate(inkless, 1).values];
   const shading = measureShading(canvas, box);
+  const original = canvas.data.slice();
   const underFills = paperUnderFills(tiles, area, inPhotograph);
 
   // Brightening a dim photo must not lift its grain to the contrast of ink.
@@ -122,7 +131,9 @@ export function evenOutLight(tiles, box, inPhotograph) {
   const maxGain = Math.min(MAX_GAIN, (1.5 * IMAGE_CONTRAST) / grain);
   const gainFor = (_, paper) => 256 * Math.min(WHITE / paper, Math.max(1, maxGain));
   const gains = Int32Array.from({ length: 256 }, gainFor);
-  const original = canvas.data.slice();
+  const curves = [];
+  const curveFor = (paper) =>
+    (curves[paper] ??= new Uint8Array(256).map((_, tone) => lift(tone, paper, gains[paper])));
 
   area.tiles.forEach((tile, cell) => {
     const shade = shading.values[shading.cellAt(tiles.left(tile), tiles.top(tile))];
@@ -134,7 +145,7 @@ export function evenOutLight(tiles, box, inPhotograph) {
     const isAtEdge = !underFills[tile] && withoutFringe(brightest[cell]) > paper;
     const dimSide = paper - darker(paper >> 2, ringing(brightest[cell] - paper));
     if (isAtEdge) liftAcrossEdge(canvas, original, tiles.start(tile), dimSide, gains);
-    else liftTile(canvas, tiles.start(tile), paper, gains[paper]);
-    tiles.measureAgain(tile);
+    else liftTile(canvas, tiles.start(tile), curveFor(paper));
+    tiles.measure(tile);
   });
 }

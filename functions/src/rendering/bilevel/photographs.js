@@ -5,6 +5,7 @@ const TWIN = 2;
 const MIN_TEXT_BLOCKS = 8;
 const PATCH_RADIUS = 2;
 const MIN_PATCH_BLOCKS = 9;
+const MIN_RIDGES = 3;
 const UNIQUE_SHARE = 0.45;
 
 /** Text is a dark minority on an even ground. */
@@ -49,6 +50,19 @@ function isAmidUnique({ across, down }, unique, cell) {
   return found >= UNIQUE_SHARE * (right - left) * (bottom - top);
 }
 
+/** Light only ever slopes, also at the corner of a shadow. A photograph has ridges and valleys. */
+function isRidge({ across, values, light }, cell) {
+  const rises = (step, sign) => (tones) =>
+    Math.min(sign * (tones[cell] - tones[cell - step]), sign * (tones[cell] - tones[cell + step])) >
+    TWIN;
+  return [1, across].some((step) =>
+    [1, -1].some((sign) => [values, light].every(rises(step, sign))),
+  );
+}
+
+const contains = (outer, { left, right, top, bottom }) =>
+  outer.left <= left && right <= outer.right && outer.top <= top && bottom <= outer.bottom;
+
 function surrounds(outer, inner) {
   const [x, y] = [(inner.left + inner.right) / 2, (inner.top + inner.bottom) / 2];
   const size = ({ left, right, top, bottom }) => (right - left) * (bottom - top);
@@ -57,10 +71,10 @@ function surrounds(outer, inner) {
 }
 
 /** A photograph on a page ends near its detail, and leaves out the bars and boxes that touch it. */
-function near({ left, right, top, bottom }, cells, across) {
+function near({ left, right, top, bottom }, cells, across, reach) {
   return cells.filter((cell) => {
     const [x, y] = [cell % across, Math.floor(cell / across)];
-    return Math.max(left - x, x - right, top - y, y - bottom) <= 2 * PATCH_RADIUS;
+    return Math.max(left - x, x - right, top - y, y - bottom) <= reach;
   });
 }
 
@@ -80,15 +94,34 @@ export function findPhotographs(blocks) {
   const paper = close({ ...blocks, values: onPaper }, 1).values;
 
   const { across } = blocks;
-  const isDesk = (cells) => surrounds(boundsOf(cells, across), boundsOf(written, across));
+  const needed = Math.min(MIN_RIDGES, numbers.length / 12);
+  const isRich = (detail) =>
+    countOf(detail, (cell) => isRidge(blocks, cell) && !hasText(blocks, cell)) >= needed;
+  const isDetail = (cell) => !paper[cell] && unique[cell] && isAmidUnique(blocks, unique, cell);
+  const sheet = boundsOf(written, across);
+
+  /** A portrait near the edge of a card runs together with the desk. */
+  function clustersOnSheet(detail) {
+    const values = new Uint8Array(numbers.length);
+    for (const cell of detail) values[cell] = 1;
+    const joined = dilate({ ...blocks, values }, 1).values;
+    return groupsOf(blocks, (cell) => joined[cell])
+      .map((cells) => cells.filter(isDetail))
+      .filter((cluster) => contains(sheet, boundsOf(cluster, across)));
+  }
+
   let count = 0;
   for (const cells of groupsOf(blocks, (cell) => !paper[cell])) {
-    const detail = cells.filter((cell) => unique[cell] && isAmidUnique(blocks, unique, cell));
-    if (detail.length === 0) continue;
+    const detail = cells.filter(isDetail);
+    if (!isRich(detail)) continue;
     if (written.length === 0) return numbers.fill(1);
-    if (isDesk(cells)) continue;
-    count++;
-    for (const cell of near(boundsOf(detail, across), cells, across)) numbers[cell] = count;
+    const isDesk = surrounds(boundsOf(cells, across), sheet);
+    const reach = isDesk ? PATCH_RADIUS : 2 * PATCH_RADIUS;
+    for (const cluster of isDesk ? clustersOnSheet(detail).filter(isRich) : [detail]) {
+      count++;
+      for (const cell of near(boundsOf(cluster, across), cells, across, reach))
+        numbers[cell] = count;
+    }
   }
   return numbers;
 }

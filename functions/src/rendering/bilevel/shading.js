@@ -1,5 +1,5 @@
 import { WHITE } from '../canvas.js';
-import { setDot } from '../format/bitmap.js';
+import { setEightDots } from '../format/bitmap.js';
 import { findPanels, SAME_TONE } from './panels.js';
 import { threshold } from './threshold.js';
 import { TILE } from './tiles.js';
@@ -22,6 +22,8 @@ function isThickStroke({ body, rim, lit, bounds, tone }) {
   return (!isBox || isBoldSpot || isPartOfMore) && body.length < 2 * rim.length;
 }
 
+const isWatermark = (panel) => panel.isOverprinted && panel.tone >= BOLD && isThickStroke(panel);
+
 /** Surely a fill, and not a chance patch in a noisy image. */
 const isDistinct = (panel) => panel.isFlat || panel.isBare || panel.hasLightText;
 
@@ -29,10 +31,12 @@ function staysBlack(panel) {
   if (panel.tone < TOO_DARK_TO_WRITE_ON) return true;
   if (panel.hasLightText) return panel.tone < TOO_PALE_FOR_LIGHT_TEXT;
   if (panel.hasDarkText) return panel.tone < BOLD && panel.inkShare < 0.4 && isThickStroke(panel);
+  if (isWatermark(panel)) return false;
   return panel.tone < DARK || isThickStroke(panel);
 }
 
-function lowerGround(grounds, { across, brightest, count }, { body, lightMarks, tone }) {
+function lowerGround(grounds, { across, brightest, count }, panel) {
+  const { body, lit, lightMarks, tone } = panel;
   function lowerAround(tile, ground) {
     for (let middle = tile - across; middle <= tile + across; middle += across) {
       for (let near = Math.max(0, middle - 1); near <= middle + 1 && near < count; near++) {
@@ -41,18 +45,22 @@ function lowerGround(grounds, { across, brightest, count }, { body, lightMarks, 
     }
   }
   for (const tile of body) lowerAround(tile, brightest[tile]);
-  for (const tile of lightMarks) lowerAround(tile, tone);
+  for (const tile of isWatermark(panel) ? lit : lightMarks) lowerAround(tile, tone);
 }
 
-function paintWhere(bitmap, tiles, tile, isBlack, holds) {
+function paintWhere({ words }, tiles, tile, isBlack, holds) {
   const { stride, width, height } = tiles.canvas;
-  const [left, top] = [tiles.left(tile), tiles.top(tile)];
-  const right = Math.min(left + TILE, width - OUTLINE_DOTS);
-  const bottom = Math.min(top + TILE, height - OUTLINE_DOTS);
+  const left = tiles.left(tile);
+  const top = tiles.top(tile);
+  const right = Math.min(left + TILE, width - OUTLINE_DOTS) | 0;
+  const bottom = Math.min(top + TILE, height - OUTLINE_DOTS) | 0;
   for (let y = Math.max(top, OUTLINE_DOTS); y < bottom; y++) {
+    const row = y * stride;
+    let chosen = 0;
     for (let x = Math.max(left, OUTLINE_DOTS); x < right; x++) {
-      if (holds(y * stride + x)) setDot(bitmap, x, y, isBlack);
+      if (holds(row + x)) chosen |= 0x80 >> (x - left);
     }
+    setEightDots(words, row + left, isBlack ? chosen : 0, chosen);
   }
 }
 
@@ -89,10 +97,11 @@ function whitenDarkText(bitmap, tiles, { body }) {
 }
 
 /** Dim text on a dark fill is itself darker than the threshold. */
-function whitenLightText(bitmap, tiles, { lightMarks, tone }) {
+function whitenLightText(bitmap, tiles, { lightMarks, floors }) {
   const { data } = tiles.canvas;
   for (const tile of lightMarks) {
-    const middle = (tiles.brightest[tile] + tone) / 2;
+    if (tiles.brightest[tile] === WHITE) continue;
+    const middle = (tiles.brightest[tile] + floors.get(tile)) >> 1;
     paintWhere(bitmap, tiles, tile, false, (at) => data[at] > middle);
   }
 }
@@ -114,7 +123,7 @@ export function separateInk(tiles, { imageContrasts, inPhotograph, isEvened }) {
     ? inPhotograph.map((isLeftOut) => (isLeftOut ? 0 : WHITE))
     : new Uint8Array(tiles.count).fill(WHITE);
   for (const panel of whitened) lowerGround(grounds, tiles, panel);
-  const bitmap = threshold(tiles.canvas, grounds, imageContrasts);
+  const bitmap = threshold(tiles, grounds, imageContrasts);
 
   for (const panel of panels.filter((it) => isDistinct(it) || !imageContrasts[it.body[0]])) {
     if (whitened.has(panel)) outline(bitmap, tiles, panel);

@@ -1,5 +1,5 @@
-import { blankBitmap } from '../format/bitmap.js';
-import { darker, FOUR_WHITE_DOTS } from './tiles.js';
+import { blankBitmap, setEightDots } from '../format/bitmap.js';
+import { darker } from './tiles.js';
 
 // How much darker than its ground a stroke must be. Images have noise; drawn text has none.
 const DRAWN_CONTRAST = 24;
@@ -8,77 +8,71 @@ export const IMAGE_CONTRAST = 34;
 const TOP_BITS = 0x80808080 | 0;
 const LOW_BITS = 0x7f7f7f7f;
 
-/** A bit for each of four bytes whose top bit is clear, the first byte's highest. */
-const topClear = (quad) => Math.imul((~quad & TOP_BITS) >>> 7, 0x80402010) >>> 28;
-
-const topClearOfEight = (left, right) =>
+/** A bit for each of eight bytes whose top bit is clear, the first byte's highest. */
+const topClear = (left, right) =>
   Math.imul(((~left & TOP_BITS) >>> 3) | ((~right & TOP_BITS) >>> 7), 0x08040201) >>> 24;
 
-/** Compares four dots with `limit` at once, to seven bits. */
-const below = (quad, limit) =>
-  topClear((((quad >>> 1) | TOP_BITS) - Math.imul(limit >> 1, 0x01010101)) | 0);
+const fourLimits = (limit) => Math.imul(limit >> 1, 0x01010101);
+
+/** Compares eight dots with a limit at once, to seven bits. */
+const below = (left, right, limits) =>
+  topClear((((left >>> 1) | TOP_BITS) - limits) | 0, (((right >>> 1) | TOP_BITS) - limits) | 0);
 
 const darkestOfPair = (data, at, step) => darker(data[at - step], data[at + step]);
 
 const darkestOfCross = (data, at, first, second) =>
   darker(darkestOfPair(data, at, first), darkestOfPair(data, at, second));
 
-/** A dot of a middle tone is ink if it is nearer to the core of its stroke than to the ground. */
-function isInk(data, stride, at, ground, imageContrast) {
-  const twiceAsDeep = 2 * data[at] - ground;
-  let core = data[at];
+/** 1 for a dot of a middle tone that is nearer to the core of its stroke than to the ground. */
+function inkAt(data, stride, at, ground, imageContrast) {
+  const tone = data[at];
+  const twiceAsDeep = 2 * tone - ground;
+  let core = tone;
   if (at >= 4 * stride && at + 4 * stride < data.length) {
     core = darker(core, darkestOfCross(data, at, 1, stride));
-    if (core <= twiceAsDeep) return false;
+    if (core <= twiceAsDeep) return 0;
     core = darker(core, darkestOfCross(data, at, stride - 1, stride + 1));
-    for (let reach = 2; imageContrast > 0 && reach <= 4; reach += 2) {
+    for (let reach = 2; imageContrast > 0 && core > twiceAsDeep && reach <= 4; reach += 2) {
       core = darker(core, darkestOfCross(data, at, reach, reach * stride));
     }
   }
-  return core > twiceAsDeep && ground - core >= (imageContrast || DRAWN_CONTRAST);
+  return core > twiceAsDeep && ground - core >= (imageContrast || DRAWN_CONTRAST) ? 1 : 0;
 }
 
-/** The 32 dots from quad `first`, which lie in four tiles from `firstTile`. */
-function thresholdWord({ data, quads, stride }, first, firstTile, grounds, imageContrasts) {
-  let bits = 0;
-  for (let index = 0; index < 8; index++) {
-    const tile = firstTile + (index >> 1);
-    const ground = grounds[tile];
-    const marked = below(quads[first + index], Math.max(0, ground - (DRAWN_CONTRAST >> 1)));
-    if (marked === 0) continue;
-    let black = below(quads[first + index], (ground + 1) >> 1);
-    let unsure = marked & ~black;
+/** Zero where all the bits of each byte are alike, which is pure black or pure white. */
+const greysIn = (left, right) => ((left ^ (left >> 1)) | (right ^ (right >> 1))) & LOW_BITS;
+
+/** The eight rows of the tile whose first quad is `first`. */
+function thresholdTile({ data, quads, stride }, words, first, ground, imageContrast) {
+  const markLimits = fourLimits(Math.max(0, ground - (DRAWN_CONTRAST >> 1)));
+  const blackLimits = fourLimits((ground + 1) >> 1);
+  for (let y = 0, at = first; y < 8; y++, at += stride >> 2) {
+    const left = quads[at];
+    const right = quads[at + 1];
+    let black = below(left, right, blackLimits);
+    let unsure = below(left, right, markLimits) & ~black;
     while (unsure !== 0) {
-      const dot = Math.clz32(unsure) - 28;
-      unsure ^= 8 >> dot;
-      const at = ((first + index) << 2) + dot;
-      if (isInk(data, stride, at, ground, imageContrasts[tile])) black |= 8 >> dot;
+      const dot = Math.clz32(unsure) - 24;
+      unsure ^= 0x80 >> dot;
+      black |= inkAt(data, stride, (at << 2) + dot, ground, imageContrast) << (7 - dot);
     }
-    bits |= black << (28 - 4 * index);
+    setEightDots(words, at << 2, black);
   }
-  return bits;
 }
 
-function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, imageContrasts) {
-  const { quads } = canvas;
-  for (let column = 0, word = y * wordsPerRow; column < wordsPerRow; column++, word++) {
-    const first = word << 3;
-    const leftHalf = quads[first] & quads[first + 1] & quads[first + 2] & quads[first + 3];
-    const rightHalf = quads[first + 4] & quads[first + 5] & quads[first + 6] & quads[first + 7];
-    if ((leftHalf & rightHalf) === FOUR_WHITE_DOTS) continue;
-
-    // Most words hold only pure black and pure white: bytes in which all bits are alike.
-    let bits = 0;
-    let greys = 0;
-    for (let at = first; at < first + 8; at += 2) {
-      const left = quads[at];
-      const right = quads[at + 1];
-      bits = (bits << 8) | topClearOfEight(left, right);
-      greys |= ((left ^ (left >> 1)) | (right ^ (right >> 1))) & LOW_BITS;
+/** Takes each dot in a row of tiles as black or white, and notes the columns that have `greys`. */
+function packBand(quads, words, firstWord, greys) {
+  for (let y = 0, word = firstWord; y < 8; y++) {
+    for (let column = 0; column < greys.length; column++, word++) {
+      const at = word << 3;
+      // prettier-ignore
+      const a = quads[at], b = quads[at | 1], c = quads[at | 2], d = quads[at | 3],
+        e = quads[at | 4], f = quads[at | 5], g = quads[at | 6], h = quads[at | 7];
+      if (~(a & b & c & d & e & f & g & h) === 0) continue;
+      words[word] =
+        (topClear(a, b) << 24) | (topClear(c, d) << 16) | (topClear(e, f) << 8) | topClear(g, h);
+      greys[column] |= greysIn(a, b) | greysIn(c, d) | greysIn(e, f) | greysIn(g, h);
     }
-    const firstTile = ((y >> 3) * wordsPerRow + column) << 2;
-    words[word] =
-      greys === 0 ? bits : thresholdWord(canvas, first, firstTile, grounds, imageContrasts);
   }
 }
 
@@ -86,8 +80,17 @@ function thresholdRow(canvas, y, { words, wordsPerRow }, grounds, imageContrasts
  * Blackens every stroke, however pale, out to half its depth. `grounds` gives the tone that counts
  * as white in each tile, and `imageContrasts` the depth that ink needs in those of an image.
  */
-export function threshold(canvas, grounds, imageContrasts) {
+export function threshold({ canvas, inkedRows }, grounds, imageContrasts) {
   const bitmap = blankBitmap(canvas);
-  for (let y = 0; y < canvas.height; y++) thresholdRow(canvas, y, bitmap, grounds, imageContrasts);
+  const { words, wordsPerRow } = bitmap;
+  const greys = new Int32Array(wordsPerRow);
+  for (const row of inkedRows) {
+    const firstWord = 8 * row * wordsPerRow;
+    packBand(canvas.quads, words, firstWord, greys.fill(0));
+    for (let column = 0, tile = firstWord >> 1; column < 4 * wordsPerRow; column++, tile++) {
+      if (greys[column >> 2] === 0) continue;
+      thresholdTile(canvas, words, 8 * firstWord + 2 * column, grounds[tile], imageContrasts[tile]);
+    }
+  }
   return bitmap;
 }

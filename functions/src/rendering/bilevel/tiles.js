@@ -1,8 +1,9 @@
 import { WHITE } from '../canvas.js';
 
 export const TILE = 8;
-export const FOUR_WHITE_DOTS = -1;
 
+const FOUR_WHITE_DOTS = -1;
+const TOP_BITS = 0x80808080 | 0;
 const UNMEASURED = -1;
 const INK_CONTRAST = 24;
 
@@ -14,7 +15,22 @@ export class Tiles {
     this.down = canvas.rows / TILE;
     this.count = this.across * this.down;
     this.darkTones = new Int16Array(this.count).fill(UNMEASURED);
-    this.brightest = measureBrightest(canvas);
+    this.brightest = new Uint8Array(this.count).fill(WHITE);
+    this.inkedRows = inkedRowsOf(canvas);
+    for (const row of this.inkedRows) this.measureRow(row);
+  }
+
+  measureRow(row) {
+    const { across, canvas } = this;
+    for (let column = 0, start = row * TILE * canvas.stride; column < across; column++) {
+      if (!hasWhiteDot(canvas, start + 8 * column)) this.measure(row * across + column);
+    }
+  }
+
+  measure(tile) {
+    const range = rangeFrom(this.canvas, this.start(tile));
+    this.brightest[tile] = range >> 8;
+    this.darkTones[tile] = range & 255;
   }
 
   left(tile) {
@@ -32,9 +48,7 @@ export class Tiles {
 
   /** Measured on demand, since a page of plain text never needs it. */
   darkest(tile) {
-    if (this.darkTones[tile] === UNMEASURED) {
-      this.darkTones[tile] = darkestFrom(this.canvas, this.start(tile));
-    }
+    if (this.darkTones[tile] === UNMEASURED) this.measure(tile);
     return this.darkTones[tile];
   }
 
@@ -44,11 +58,6 @@ export class Tiles {
       quads[at] = quads[at + 1] = FOUR_WHITE_DOTS;
     }
     this.brightest[tile] = this.darkTones[tile] = WHITE;
-  }
-
-  measureAgain(tile) {
-    this.brightest[tile] = brightestFrom(this.canvas, this.start(tile));
-    this.darkTones[tile] = UNMEASURED;
   }
 
   contrast(tile) {
@@ -97,52 +106,51 @@ export class Tiles {
   }
 }
 
-function isOneTone({ quads, stride }, start) {
-  const first = quads[start >> 2];
-  let differences = first ^ ((first << 8) | (first >>> 24));
-  for (let y = 0, at = start >> 2; y < TILE && differences === 0; y++, at += stride >> 2) {
-    differences = (quads[at] ^ first) | (quads[at + 1] ^ first);
-  }
-  return differences === 0;
-}
-
 // Without a branch, which noise would make the processor guess wrong half the time.
 const belowZero = (value) => value & (value >> 31);
 export const darker = (a, b) => a + belowZero(b - a);
 export const brighter = (a, b) => a - belowZero(a - b);
 
-const hasWhiteDot = (quad) => ((~quad - 0x01010101) & quad & 0x80808080) !== 0;
-
-function brightestFrom(canvas, start) {
-  const { data, quads, stride } = canvas;
-  for (let y = 0, at = start >> 2; y < TILE; y++, at += stride >> 2) {
-    if (hasWhiteDot(quads[at]) || hasWhiteDot(quads[at + 1])) return WHITE;
-  }
-  let tone = data[start];
-  if (isOneTone(canvas, start)) return tone;
-  for (let y = 0, at = start; y < TILE; y++, at += stride) {
-    for (let x = 0; x < TILE; x++) tone = brighter(tone, data[at + x]);
-  }
-  return tone;
+/** The rows of tiles that aren't all white. */
+function inkedRowsOf({ data, stride, rows }) {
+  const white = Buffer.alloc(TILE * stride, WHITE);
+  const isInked = (row) => white.compare(data, row * white.length, (row + 1) * white.length) !== 0;
+  return [...Array(rows / TILE).keys()].filter(isInked);
 }
 
-function measureBrightest(canvas) {
-  const { data, stride } = canvas;
-  const tones = new Uint8Array(data.length / (TILE * TILE));
-  for (let row = 0, tile = 0; row < data.length; row += TILE * stride) {
-    for (let start = row; start < row + stride; start += TILE) {
-      tones[tile++] = data[start] === WHITE ? WHITE : brightestFrom(canvas, start);
-    }
+const whiteBytes = (quad) => (~quad - 0x01010101) & quad & TOP_BITS;
+
+function hasWhiteDot({ quads, stride }, start) {
+  for (let y = 0, at = start >> 2; y < 8; y++, at += stride >> 2) {
+    if ((whiteBytes(quads[at]) | whiteBytes(quads[at + 1])) !== 0) return true;
   }
-  return tones;
+  return false;
 }
 
-function darkestFrom(canvas, start) {
-  const { data, stride } = canvas;
-  let tone = data[start];
-  if (isOneTone(canvas, start)) return tone;
-  for (let y = 0, at = start; y < TILE && tone > 0; y++, at += stride) {
-    for (let x = 0; x < TILE; x++) tone = darker(tone, data[at + x]);
+/** The bits in which two quads differ, in those of the four bytes where `a` is the brighter. */
+function whereBrighter(a, b) {
+  const tops = ((a & ~b) | (~(a ^ b) & ((a | TOP_BITS) - (b & ~TOP_BITS)))) & TOP_BITS;
+  return (a ^ b) & Math.imul(tops >>> 7, 255);
+}
+
+const darkerBytes = (a, b) => a ^ whereBrighter(a, b);
+const brighterBytes = (a, b) => b ^ whereBrighter(a, b);
+
+/** A tile's brightest tone, shifted left by 8, plus its darkest. Compares four dots at a time. */
+function rangeFrom({ quads, stride }, start) {
+  let low = quads[start >> 2];
+  let high = low;
+  for (let y = 0, at = start >> 2; y < 8; y++, at += stride >> 2) {
+    const left = quads[at];
+    const right = quads[at + 1];
+    if (left === high && right === high) continue;
+    const swap = whereBrighter(left, right);
+    low = darkerBytes(low, left ^ swap);
+    high = brighterBytes(high, right ^ swap);
   }
-  return tone;
+  for (let bits = 16; bits >= 8; bits -= 8) {
+    low = darkerBytes(low, low >> bits);
+    high = brighterBytes(high, high >> bits);
+  }
+  return ((high & 255) << 8) | (low & 255);
 }

@@ -9,55 +9,44 @@ import {
 } from './g4Codes.js';
 
 class BitWriter {
-  bytes = new Uint8Array(1 << 16);
-  length = 0;
-  pending = 0;
-  pendingBits = 0;
+  view = new DataView(new ArrayBuffer(1 << 17));
+  position = 0;
+  recent = 0;
 
-  reserve(count) {
-    if (this.length + count <= this.bytes.length) return;
-    const larger = new Uint8Array(2 * (this.length + count));
-    larger.set(this.bytes);
-    this.bytes = larger;
+  reserve(byteCount) {
+    const needed = (this.position >>> 3) + byteCount + 4;
+    if (needed <= this.view.byteLength) return;
+    const larger = new Uint8Array(2 * needed);
+    larger.set(new Uint8Array(this.view.buffer));
+    this.view = new DataView(larger.buffer);
   }
 
-  /** Always stores three bytes, and keeps those that are full: quicker than asking how many are. */
-  write(value, bitCount) {
-    const { bytes, length } = this;
-    const total = this.pendingBits + bitCount;
-    const bits = this.pending | (value << (24 - total));
-    bytes[length] = bits >> 16;
-    bytes[length + 1] = bits >> 8;
-    bytes[length + 2] = bits;
-    this.length = length + (total >> 3);
-    this.pending = (bits << (total & 24)) & 0xffffff;
-    this.pendingBits = total & 7;
-  }
-
-  writeCode(code) {
-    this.write(code >> 4, code & 15);
-  }
-
-  writeRun(length, codes) {
-    let left = length;
-    while (left >= 64) {
-      const part = Math.min(left & ~63, LONGEST_RUN);
-      this.writeCode(codes[63 + (part >> 6)]);
-      left -= part;
+  /** Always stores four bytes, from the unfinished one: quicker than asking how many are full. */
+  write(codes, count = codes.length) {
+    this.reserve(2 * count);
+    const { view } = this;
+    let position = this.position | 0;
+    let recent = this.recent | 0;
+    for (let at = 0; at < count; at++) {
+      const code = codes[at];
+      const length = code & 15;
+      recent = (recent << length) | (code >> 4);
+      view.setInt32(position >>> 3, recent << (32 - (position & 7) - length));
+      position = (position + length) | 0;
     }
-    this.writeCode(codes[left]);
+    this.position = position;
+    this.recent = recent & 0xff;
   }
 
   finish() {
-    this.write(0, -this.pendingBits & 7);
-    return this.bytes.slice(0, this.length);
+    return new Uint8Array(this.view.buffer.slice(0, (this.position + 7) >>> 3));
   }
 }
 
 const END_MARKS = 4;
 
 /** Lists where row `y` changes colour: to black at even places of the list, to white at odd ones. */
-function findChanges({ words, wordsPerRow, width }, y, changes) {
+function findChanges({ words, wordsPerRow }, width, y, changes) {
   let count = 0;
   let previous = 0;
   for (let column = 0, at = y * wordsPerRow; column < wordsPerRow; column++, at++) {
@@ -74,43 +63,67 @@ function findChanges({ words, wordsPerRow, width }, y, changes) {
   for (let mark = 0; mark < END_MARKS; mark++) changes[count + mark] = width;
 }
 
-/** Codes a row against the one above. a0, a1, b1 and b2 are the standard's own names. */
-function writeRow(writer, row, above, width) {
+/** Adds the codes of a run to the `count` that `codes` has, and gives the new count. */
+function addRun(codes, count, length, runCodes) {
+  let at = count;
+  let left = length;
+  while (left >= 64) {
+    const part = Math.min(left & ~63, LONGEST_RUN);
+    codes[at++] = runCodes[63 + (part >> 6)];
+    left -= part;
+  }
+  codes[at] = runCodes[left];
+  return at + 1;
+}
+
+// An imported name is looked up afresh at each use, which the inner loop can't afford.
+const RUNS = [WHITE_RUNS, BLACK_RUNS];
+const SHIFTS = VERTICAL;
+
+/**
+ * Codes a row against the one above, and gives the count of its `codes`. a0, a1, b1 and b2 are the
+ * standard's own names.
+ */
+function codeRow(codes, row, above, width) {
+  let count = 0;
   let a0 = -1;
   let a = 0;
   let b = 0;
   while (a0 < width) {
-    while (above[b] <= a0) b += 2;
-    const a1 = row[a];
-    const b1 = above[b];
+    let b1 = above[b];
+    while (b1 <= a0) b1 = above[(b += 2)];
     const b2 = above[b + 1];
+    const a1 = row[a];
+    const shift = a1 - b1 + 3;
     if (b2 < a1) {
-      writer.writeCode(PASS);
+      codes[count++] = PASS;
       a0 = b2;
-    } else if (a1 - b1 <= 3 && b1 - a1 <= 3) {
-      writer.writeCode(VERTICAL[a1 - b1 + 3]);
+      b += 2;
+    } else if (shift >>> 0 <= 6) {
+      codes[count++] = SHIFTS[shift];
       a0 = a1;
       a += 1;
-      b += b > 0 ? -1 : 1;
+      b += b > 0 && above[b - 1] > a0 ? -1 : 1;
     } else {
-      writer.writeCode(HORIZONTAL);
-      writer.writeRun(a1 - Math.max(a0, 0), a & 1 ? BLACK_RUNS : WHITE_RUNS);
+      codes[count] = HORIZONTAL;
+      count = addRun(codes, count + 1, a1 - Math.max(a0, 0), RUNS[a & 1]);
       a0 = row[a + 1];
-      writer.writeRun(a0 - a1, a & 1 ? WHITE_RUNS : BLACK_RUNS);
+      count = addRun(codes, count, a0 - a1, RUNS[~a & 1]);
       a += 2;
     }
   }
+  return count;
 }
 
 function writeRows(bitmap) {
-  const { width, height } = bitmap;
+  const [width, height] = [bitmap.width | 0, bitmap.height | 0];
   const writer = new BitWriter();
   let row = new Int32Array(width + 32 + END_MARKS);
   let above = new Int32Array(row.length).fill(width);
+  const codes = new Int32Array(2 * row.length);
   for (let y = 0; y < height; y++) {
-    findChanges(bitmap, y, row);
-    writer.reserve(2 * width + 16);
-    writeRow(writer, row, above, width);
+    findChanges(bitmap, width, y, row);
+    writer.write(codes, codeRow(codes, row, above, width));
     const spare = above;
     above = row;
     row = spare;
@@ -121,8 +134,7 @@ function writeRows(bitmap) {
 /** A bitmap as one CCITT Group 4 (T.6) strip. */
 export function encodeG4(bitmap) {
   const writer = writeRows(bitmap);
-  writer.writeCode(END_OF_LINE);
-  writer.writeCode(END_OF_LINE);
+  writer.write(Int32Array.of(END_OF_LINE, END_OF_LINE));
   return writer.finish();
 }
 
@@ -142,7 +154,6 @@ export function fillBlankRows(strip, band) {
   }
   const words = band.words.slice().fill(0, (band.height - 1) * band.wordsPerRow);
   const writer = writeRows({ ...band, words });
-  writer.reserve(strip.length + 4);
-  for (let at = blankBytes; at < strip.length; at++) writer.write(strip[at], 8);
+  writer.write(new Int32Array(strip.subarray(blankBytes)).map((byte) => (byte << 4) | 8));
   return writer.finish();
 }

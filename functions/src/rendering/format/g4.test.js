@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { blankBitmap, countBlack, setDot } from './bitmap.js';
+import { blankBitmap, countBlack, setEightDots } from './bitmap.js';
 import { encodeG4, fillBlankRows, withBlankRowsAbove } from './g4.js';
 import { decodeG4 } from './g4Decoder.js';
 import { scaleG4 } from './g4Scaler.js';
@@ -17,7 +17,8 @@ function picture(width, rows) {
     let x = 0;
     runs.forEach((run, index) => {
       for (const end = Math.min(width, x + run); x < end; x++) {
-        setDot(bitmap, x, y, index % 2 === 1);
+        const at = 32 * y * bitmap.wordsPerRow + (x & ~7);
+        setEightDots(bitmap.words, at, index % 2 === 1 ? 0xff : 0, 0x80 >> (x & 7));
         grey[y * width + x] = index % 2 === 1 ? 0 : 255;
       }
     });

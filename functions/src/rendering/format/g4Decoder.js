@@ -61,7 +61,7 @@ function readRow(reader, row, above, width) {
       count += 2;
     } else {
       a0 = row[count++] = above[b] + mode - 3;
-      b += b > 0 ? -1 : 1;
+      b += b > 0 && above[b - 1] > a0 ? -1 : 1;
     }
     if (reader.hasFailed || a0 <= before || a0 > width) return -1;
   }
@@ -78,7 +78,7 @@ export function decodeG4({ strip, width, height }, onRow) {
   let row = new Int32Array(2 * (width + END_MARKS));
   let above = new Int32Array(row.length).fill(width);
   for (let y = 0; y < height; y++) {
-    const count = readRow(reader, row, above, width);
+    const count = readRow(reader, row, above, width | 0);
     if (count < 0) return false;
     onRow(row, count);
     const spare = above;

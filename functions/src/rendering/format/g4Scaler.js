@@ -2,68 +2,78 @@ import { decodeG4 } from './g4Decoder.js';
 
 // Places are measured in 256ths of a dot of the result, so a dot that is all black adds up to 65536.
 const PARTS = 256;
-const SPAN = 16;
 
-const toByte = (covered) => (covered - (covered >> 8)) >> 8;
+const blend = (paper, ink, covered) => paper + (Math.imul(ink - paper, covered) >> 16);
 
 /** One row of the result, gathered from the black runs of the rows that fall into it. */
 class Row {
   constructor(width, sourceWidth) {
-    this.width = width;
     this.places = new Int32Array(sourceWidth + 1).map((_, x) => (x * width * PARTS) / sourceWidth);
-    // The running sum of `slopes` is how much of each dot is black. Most spans have no slope.
+    // The running sum of `slopes` is how much of each dot is black. `edges` has a bit for each dot
+    // in which a run starts or ends, so the plain stretches between those are never visited.
     this.slopes = new Int32Array(width + 2);
-    this.hasSlope = new Uint8Array((width >> 4) + 2);
+    this.edges = new Int32Array((width >> 5) + 1);
+    this.width = width;
   }
 
   add(changes, count, weight) {
-    const { slopes, places, hasSlope } = this;
-    for (let at = 0, signed = weight; at < count; at++, signed = -signed) {
+    const { slopes, places, edges } = this;
+    for (let at = 0, signed = weight | 0; at < count; at++, signed = -signed | 0) {
       const place = places[changes[at]];
       const x = place >> 8;
       slopes[x] += Math.imul(signed, PARTS - (place & 255));
       slopes[x + 1] += Math.imul(signed, place & 255);
-      hasSlope[x >> 4] = hasSlope[(x + 1) >> 4] = 1;
+      edges[x >> 5] |= 1 << (x & 31);
     }
   }
 
-  moveTo(data, start, paper) {
-    const { slopes, hasSlope, width } = this;
-    for (let x = 0, covered = 0; x < width;) {
-      const flatFrom = x;
-      while (x < width && hasSlope[x >> 4] === 0) x += SPAN;
-      if (covered > 0 && x > flatFrom) {
-        data.fill(paper ^ toByte(covered), start + flatFrom, start + Math.min(x, width));
-      }
-      hasSlope[x >> 4] = 0;
-      for (const end = Math.min(x + SPAN, width); x < end; x++) {
+  /** Puts `ink` on the row of `data` from `start`, and empties this one. */
+  paint(data, start, ink) {
+    const { slopes, edges, width } = this;
+    for (let word = 0, x = 0, covered = 0; word < edges.length; word++) {
+      for (let bits = edges[word]; bits !== 0; bits &= bits - 1) {
+        const edge = (word << 5) + 31 - Math.clz32(bits & ~(bits - 1));
         covered = (covered + slopes[x]) | 0;
         slopes[x] = 0;
-        data[start + x] = paper ^ toByte(covered);
+        for (; covered > 0 && x < edge; x++) data[start + x] = blend(data[start + x], ink, covered);
+        covered = (covered + slopes[edge]) | 0;
+        if (edge < width) data[start + edge] = blend(data[start + edge], ink, covered);
+        x = edge + 1;
       }
+      edges[word] = 0;
     }
+    slopes.fill(0);
   }
 }
 
 /**
- * A Group 4 image in grey at another size, or null if it can't be decoded. It averages areas
- * straight from the runs, which is many times quicker than unpacking the dots and scaling those.
+ * Paints the black runs of a Group 4 image in `ink`, scaled to a box of `{ data, stride }`. It
+ * averages areas straight from the runs, which is many times quicker than unpacking the dots and
+ * scaling those. Gives false, having painted the rows before, where the image can't be decoded.
  */
-export function scaleG4(image, { width, height }) {
-  const paper = image.isNegative ? 0 : 255;
-  const data = new Uint8Array(width * height).fill(paper);
-  const row = new Row(width, image.width);
+export function paintG4(image, { data, stride }, { left, top, width, height }, ink) {
+  const row = new Row(width | 0, image.width);
   let rowsRead = 0;
   let depth = 0;
+  let start = (top * stride + left) | 0;
 
-  const isWhole = decodeG4(image, (changes, count) => {
-    const bottom = Math.floor((++rowsRead * height * PARTS) / image.height);
+  return decodeG4(image, (changes, count) => {
+    const bottom = ((++rowsRead * height * PARTS) / image.height) | 0;
     while (depth < bottom) {
       const weight = Math.min(bottom - depth, PARTS - (depth & 255));
-      row.add(changes, count, weight);
+      // A row that ends in black is closed by the mark after its last change.
+      row.add(changes, count + (count & 1), weight);
       depth += weight;
-      if (depth % PARTS === 0) row.moveTo(data, ((depth >> 8) - 1) * width, paper);
+      if (depth % PARTS > 0) continue;
+      row.paint(data, start, ink);
+      start = (start + stride) | 0;
     }
   });
+}
+
+/** A Group 4 image in grey at another size, or null if it can't be decoded. */
+export function scaleG4(image, { width, height }, ink = 0) {
+  const data = new Uint8Array(width * height).fill(255 - ink);
+  const isWhole = paintG4(image, { data, stride: width }, { left: 0, top: 0, width, height }, ink);
   return isWhole ? { data, width, height } : null;
 }

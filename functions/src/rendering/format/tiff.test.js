@@ -60,3 +60,18 @@ test('a big-endian directory that points to itself is read once', () => {
     isCut: true,
   });
 });
+
+test('long directories that lie over each other are not all read', () => {
+  const [entries, count] = [1000, 500];
+  // Each entry ends in the count of a directory that starts right after it.
+  const pair = Buffer.from(
+    '0100 0003 00000001 0008 03e8 0101 0003 00000001 0008 03e8'.replaceAll(' ', ''),
+    'hex',
+  );
+  const bytes = Buffer.concat([
+    Buffer.from('4d4d002a0000000803e8', 'hex'),
+    Buffer.alloc(12 * (entries + count), pair),
+  ]);
+  for (let at = 0; at < count; at++) bytes.writeUInt32BE(20 + 12 * at, 10 + 12 * (entries + at));
+  expect(readDirectories(bytes)).toMatchObject({ directories: { length: 2 }, isCut: true });
+});

@@ -52,7 +52,7 @@ function readDirectory(view, offset, isLittleEndian) {
     const start = byteCount <= 4 ? entry + 8 : long(entry + 8);
     fields[name] = readers[type](start + byteCount - TYPE_BYTES[type]);
   }
-  return { fields, next: long(end) };
+  return { fields, next: long(end), byteCount: end - offset };
 }
 
 /**
@@ -65,10 +65,13 @@ export function readDirectories(bytes) {
   const directories = [];
   const seen = new Set();
   let offset = view.getUint32(4, isLittleEndian);
+  // Real directories don't overlap, so together they are no longer than the file.
+  let room = bytes.length;
   try {
-    while (offset !== 0 && !seen.has(offset)) {
+    while (offset !== 0 && !seen.has(offset) && room > 0) {
       seen.add(offset);
-      const { fields, next } = readDirectory(view, offset, isLittleEndian);
+      const { fields, next, byteCount } = readDirectory(view, offset, isLittleEndian);
+      room -= byteCount;
       if (!(fields.width >= 1 && fields.height >= 1)) break;
       directories.push(fields);
       offset = next;

@@ -2,6 +2,7 @@ import { pageSize, warpPage } from '@faxwren/domain/scan/warp.js';
 import sharp from 'sharp';
 import { turned } from '../boxes.js';
 import { blankCanvas, paste } from '../canvas.js';
+import { enlarge } from './enlarge.js';
 
 // Its cache would keep decoded pages, and their memory, after a fax is done.
 sharp.cache(false);
@@ -28,14 +29,18 @@ export function greyInPlace(colours, { red = 0, blue = 2 } = {}) {
 export async function greyPixels(image, { width, height, rotation = 0 }, dots) {
   const size = turned({ width, height }, rotation);
   const kernel = dots?.width === size.width && dots.height <= size.height ? 'nearest' : 'cubic';
-  const isGrey = (await image.metadata()).channels < 3;
+  const { channels, autoOrient: own } = await image.metadata();
+  const isGrey = channels < 3;
+  const isSmall = own.width < size.width && own.height < size.height;
+  const read = isSmall ? own : size;
   const scaled = await image
     .flatten({ background: 'white' })
-    .resize({ ...size, fit: 'fill', kernel })
+    .resize({ ...read, fit: 'fill', kernel })
     .toColourspace(isGrey ? 'b-w' : 'srgb')
     .raw()
     .toBuffer();
-  return rotatePixels({ data: isGrey ? scaled : greyInPlace(scaled), ...size }, rotation);
+  const grey = { data: isGrey ? scaled : greyInPlace(scaled), ...read };
+  return rotatePixels(isSmall ? enlarge(grey, size) : grey, rotation);
 }
 
 export async function rotatePixels(pixels, rotation) {

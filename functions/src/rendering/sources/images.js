@@ -1,7 +1,6 @@
-import { MAX_FAX_PAGES } from '@faxwren/domain/limits.js';
 import { Refusal, refusal } from '@faxwren/domain/refusal.js';
 import { readDirectories } from '../format/tiffDirectories.js';
-import { checkPixels, MAX_HEIC_MEGAPIXELS } from '../limits.js';
+import { checkPixels, MAX_MEGAPIXELS, MAX_WHOLE_MEGAPIXELS } from '../limits.js';
 import { fromRaw, imagePage, loadImage } from './imagePage.js';
 import { inchesOf } from './tiffSize.js';
 
@@ -24,17 +23,15 @@ function imageSource(pages) {
     kind: 'image',
     pageCount: pages.length,
     withPage: (index, use) => use(pages[index]()),
-    async verify() {
-      for (const page of pages.slice(0, MAX_FAX_PAGES)) {
-        await page().picture({ width: 64, height: 64 });
-      }
-    },
+    verifyPage: (index) => pages[index]().picture({ width: 64, height: 64 }),
   };
 }
 
 export async function openPicture(bytes) {
-  const { autoOrient: pixels } = await decoding(() => loadImage(bytes).metadata());
-  checkPixels(pixels);
+  const metadata = await decoding(() => loadImage(bytes).metadata());
+  const { autoOrient: pixels, format, isProgressive } = metadata;
+  const isReadInRows = ['jpeg', 'png'].includes(format) && !isProgressive;
+  checkPixels(pixels, isReadInRows ? MAX_MEGAPIXELS : MAX_WHOLE_MEGAPIXELS);
   const read = (use) => decoding(() => use(loadImage(bytes)));
   return imageSource([() => imagePage({ read, pixels })]);
 }
@@ -44,7 +41,7 @@ export async function openHeic(bytes) {
   const images = await decoding(() => decode.all({ buffer: bytes }));
   const pixels = { width: images[0].width, height: images[0].height };
   images.dispose();
-  checkPixels(pixels, MAX_HEIC_MEGAPIXELS);
+  checkPixels(pixels, MAX_WHOLE_MEGAPIXELS);
   const read = (use) =>
     decoding(async () => use(fromRaw({ ...(await decode({ buffer: bytes })), channels: 4 })));
   return imageSource([() => imagePage({ read, pixels })]);
@@ -86,8 +83,10 @@ export function openTiff(file, { salvage }) {
     }
   }
 
+  const isThumbnail = ({ subfileType }) => subfileType & THUMBNAIL_FLAG;
+  const hasFullImage = !directories.every(isThumbnail);
   const pages = directories.flatMap((fields, index) => {
-    if (fields.subfileType & THUMBNAIL_FLAG && directories.length > 1) return [];
+    if (isThumbnail(fields) && hasFullImage) return [];
     return () => tiffPage(fields, (use) => decoding(() => readPage(index, use)));
   });
   return { ...imageSource(pages), isDamaged: () => isShort || hasBadRows };

@@ -12,7 +12,7 @@ function openerFor(bytes) {
 }
 
 /**
- * Opens a file by its content, as `{ kind, pageCount, withPage, verify, isDamaged, close }`.
+ * Opens a file by its content, as `{ kind, pageCount, withPage, verifyPage, isDamaged, close }`.
  * With `salvage`, it gives what can be read of a damaged file instead of refusing.
  *
  * `withPage(index, use)` lends a page, which has:

@@ -1,11 +1,11 @@
 import { refusal } from '@faxwren/domain/refusal.js';
-import { addMissingAppearances, surveyPage } from './pdfObjects.js';
-import { lostCharacters } from './pdfText.js';
+import { survivingCrash } from './pdfium.js';
+import { addMissingAppearances, hasFields, surveyPage } from './pdfObjects.js';
+import { findTypedTexts, redrawTypedTexts } from './pdfTypedText.js';
 
-/** A PDF held open in PDFium. `standInFont` replaces every Western font that it doesn't embed. */
-export function loadDocument(pdfium, bytes, { standInFont = 0 } = {}) {
-  const memory = pdfium.malloc(bytes.length);
-  pdfium.view(memory, bytes.length).set(bytes);
+/** A PDF held open in PDFium. A `standIn` replaces the fonts that it doesn't embed. */
+export function loadDocument(pdfium, bytes, standIn) {
+  const memory = pdfium.copyIn(bytes);
   const handle = pdfium.FPDF_LoadMemDocument(memory, bytes.length, '');
   if (!handle) {
     pdfium.free(memory);
@@ -13,27 +13,34 @@ export function loadDocument(pdfium, bytes, { standInFont = 0 } = {}) {
   }
   // Without a form environment, PDFium leaves out what was typed into a form.
   const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
-  const form = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+  const environment = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+
+  async function prepare(page) {
+    const typed = findTypedTexts(pdfium, page, environment);
+    const form = hasFields(pdfium, page) ? environment : null;
+    if (form) pdfium.FORM_OnAfterLoadPage(page, form);
+    addMissingAppearances(pdfium, page);
+    await redrawTypedTexts(pdfium, page, environment, typed);
+    return { page, form, bytes, ...surveyPage(pdfium, page) };
+  }
 
   async function withPage(index, use) {
-    pdfium.standInFont = standInFont;
+    pdfium.standIn = standIn;
     const page = pdfium.FPDF_LoadPage(handle, index);
     if (!page) throw refusal('unreadable_pdf');
-    pdfium.FORM_OnAfterLoadPage(page, form);
     try {
-      addMissingAppearances(pdfium, page);
-      const { images, fonts } = surveyPage(pdfium, page);
-      const lost = lostCharacters(pdfium, { page, form }, fonts);
-      return await use({ page, form, bytes, images, lost });
+      return await survivingCrash(pdfium, async () => use(await prepare(page)));
     } finally {
-      pdfium.FORM_OnBeforeClosePage(page, form);
-      pdfium.FPDF_ClosePage(page);
+      if (!pdfium.hasCrashed) {
+        pdfium.FORM_OnBeforeClosePage(page, environment);
+        pdfium.FPDF_ClosePage(page);
+      }
     }
   }
 
   function close() {
     if (pdfium.hasCrashed) return;
-    pdfium.PDFiumExt_ExitFormFillEnvironment(form);
+    pdfium.PDFiumExt_ExitFormFillEnvironment(environment);
     pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
     pdfium.FPDF_CloseDocument(handle);
     pdfium.free(memory);

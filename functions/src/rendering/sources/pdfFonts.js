@@ -1,50 +1,51 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { FONTS, pathOfFont } from '../fontFiles.js';
 
-// PDFium asks by Windows character set. A font's handle is its place in this list, from 1.
+// PDFium asks by Windows character set.
 const [ANSI, SYMBOL] = [0, 2];
-const FALLBACKS = [
-  { file: FONTS.korean, charsets: [129], script: /\p{sc=Hangul}/u },
-  { file: FONTS.japanese, charsets: [128], script: /[\p{sc=Hiragana}\p{sc=Katakana}]/u },
-  { file: FONTS.chinese, charsets: [134, 136], script: /\p{sc=Han}/u },
-  // Vietnamese, Greek, Cyrillic and Hebrew, with the widths of Helvetica.
-  { file: FONTS.arimo, charsets: [ANSI], script: /./ },
-];
+const EAST_ASIAN = {
+  128: FONTS.japanese,
+  129: FONTS.korean,
+  134: FONTS.chinese,
+  136: FONTS.chinese,
+};
+const BOLD = 600;
 const WHOLE_FILE = 0;
 
-const handleWhere = (fits) => FALLBACKS.findIndex(fits) + 1 || FALLBACKS.length;
-
-/** The `standInFont` likeliest to have these characters, and those of them that it `lacks`. */
-export async function standInFor(characters) {
-  const { openSync } = await import('fontkit');
-  const standInFont = handleWhere(({ script }) => script.test(characters));
-  const face = openSync(pathOfFont(FALLBACKS[standInFont - 1].file));
-  const lacks = [...characters].filter((it) => !face.hasGlyphForCodePoint(it.codePointAt(0)));
-  return { standInFont, lacks: lacks.join('') };
-}
-
-/** Without these, text in a font that the PDF names but doesn't embed is drawn as nothing. */
+/**
+ * Without these, text in a font that the PDF names but doesn't embed is drawn as nothing. While
+ * `pdfium.standIn` is set, it chooses them instead.
+ */
 export function offerFallbackFonts(pdfium) {
-  const { addFunction, setValue, stringToUTF8 } = pdfium.runtime;
-  const fontOf = (handle) => FALLBACKS[handle - 1].file;
+  const { addFunction, setValue, stringToUTF8, UTF8ToString } = pdfium.runtime;
+  const lent = new Map();
+  let lastHandle = 0;
 
-  /** 0 leaves it to PDFium's own fonts, which serve Western text. */
-  function mapFont(_self, _weight, _italic, charset) {
-    if (charset === SYMBOL) return 0;
-    if (charset === ANSI) return pdfium.standInFont;
-    return handleWhere(({ charsets }) => charsets.includes(charset));
+  /** Null leaves it to PDFium's own fonts, which serve Western text and symbols. */
+  function choose(charset, face, weight) {
+    if (charset === SYMBOL) return null;
+    if (pdfium.standIn) return pdfium.standIn(face, weight >= BOLD || face.includes('Bold'));
+    if (charset === ANSI) return null;
+    const name = EAST_ASIAN[charset] ?? FONTS.arimo;
+    return { name, bytes: readFileSync(pathOfFont(name)) };
+  }
+
+  function mapFont(_self, weight, _italic, charset, _pitch, face) {
+    const font = choose(charset, UTF8ToString(face), weight);
+    if (!font) return 0;
+    lent.set(++lastHandle, { ...font, charset });
+    return lastHandle;
   }
 
   function getFontData(_self, handle, table, buffer, size) {
     if (table !== WHOLE_FILE) return 0;
-    const path = pathOfFont(fontOf(handle));
-    const needed = statSync(path).size;
-    if (size >= needed) pdfium.view(buffer, size).set(readFileSync(path));
-    return needed;
+    const { bytes } = lent.get(handle);
+    if (size >= bytes.length) pdfium.view(buffer, size).set(bytes);
+    return bytes.length;
   }
 
   function getFaceName(_self, handle, buffer, size) {
-    const name = fontOf(handle);
+    const { name } = lent.get(handle);
     if (size > name.length) stringToUTF8(name, buffer, size);
     return name.length + 1;
   }
@@ -58,8 +59,8 @@ export function offerFallbackFonts(pdfium) {
     GetFont: 0,
     GetFontData: addFunction(getFontData, 'iiiiii'),
     GetFaceName: addFunction(getFaceName, 'iiiii'),
-    GetFontCharset: addFunction((_self, handle) => FALLBACKS[handle - 1].charsets[0], 'iii'),
-    DeleteFont: 0,
+    GetFontCharset: addFunction((_self, handle) => lent.get(handle).charset, 'iii'),
+    DeleteFont: addFunction((_self, handle) => lent.delete(handle), 'vii'),
   });
   const info = pdfium.malloc(4 * fields.length);
   fields.forEach((value, index) => setValue(info + 4 * index, value, 'i32'));

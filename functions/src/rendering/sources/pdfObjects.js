@@ -1,7 +1,7 @@
 import { checkPixels } from '../limits.js';
 
 const [TEXT, IMAGE, FORM] = [1, 3, 5];
-const [FREE_TEXT, LINE, POLYGON, POLYLINE, STAMP] = [3, 4, 7, 8, 13];
+const [FREE_TEXT, LINE, POLYGON, POLYLINE, STAMP, WIDGET] = [3, 4, 7, 8, 13, 20];
 const LEFT_UNDRAWN = [FREE_TEXT, LINE, POLYGON, POLYLINE];
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 
@@ -58,9 +58,15 @@ function imagesInStamp(pdfium, annotation) {
 export function forEachAnnotation(pdfium, page, use) {
   for (let index = 0, count = pdfium.FPDFPage_GetAnnotCount(page); index < count; index++) {
     const annotation = pdfium.FPDFPage_GetAnnot(page, index);
-    use(annotation);
+    use(annotation, index);
     pdfium.FPDFPage_CloseAnnot(annotation);
   }
+}
+
+export function hasFields(pdfium, page) {
+  const subtypes = new Set();
+  forEachAnnotation(pdfium, page, (it) => subtypes.add(pdfium.FPDFAnnot_GetSubtype(it)));
+  return subtypes.has(WIDGET);
 }
 
 /** A file may leave it to the reader to draw an annotation. PDFium does that for only some kinds. */

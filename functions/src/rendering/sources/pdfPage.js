@@ -1,14 +1,16 @@
 import { intersection, isSameSize, joinTouching } from '../boxes.js';
 import { blankCanvas, canvasOver, WHITE } from '../canvas.js';
 import { fromRaw } from './imagePage.js';
+import { encodingOf } from './pdfImages.js';
 import { boxOfImage } from './pdfObjects.js';
-import { drawScans, encodingOf } from './pdfScans.js';
+import { drawScans } from './pdfScans.js';
 
 const POINTS_PER_INCH = 72;
 const WITH_ANNOTATIONS = 0x01;
 const RED_FIRST = 0x10;
 const SHARP_TEXT = 0x1000;
 const GREY = { format: 1, flags: WITH_ANNOTATIONS | SHARP_TEXT };
+const GREY_CONTENT = { format: 1, flags: SHARP_TEXT };
 const COLOUR = { format: 3, flags: WITH_ANNOTATIONS | RED_FIRST };
 
 /** Draws the page, with its annotations and form values, over the pixels at `corner` in memory. */
@@ -16,7 +18,7 @@ function render(pdfium, { page, form }, { corner, stride }, box, { format, flags
   const { width, height, rotation = 0 } = box;
   const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, format, corner, stride);
   pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, rotation / 90, flags);
-  pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, rotation / 90, flags);
+  if (form) pdfium.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, rotation / 90, flags);
   pdfium.FPDFBitmap_Destroy(bitmap);
 }
 
@@ -30,9 +32,10 @@ async function draw(pdfium, loaded, images, size, box) {
 
   const placed = images.map((it) => ({ ...it, box: boxOfImage(pdfium, loaded.page, it, box) }));
   const onPage = placed.filter((it) => isSameSize(intersection(it.box, box), it.box));
-  await drawScans(pdfium, loaded, onPage, canvas);
-  const corner = memory + box.top * blank.stride + box.left;
-  render(pdfium, loaded, { corner, stride: blank.stride }, box, GREY);
+  const target = { corner: memory + box.top * blank.stride + box.left, stride: blank.stride };
+  const drawContent = () => render(pdfium, { page: loaded.page }, target, box, GREY_CONTENT);
+  await drawScans(pdfium, loaded, onPage, { canvas, drawContent });
+  render(pdfium, loaded, target, box, GREY);
 
   const toned = placed.filter((it) => it.bitsPerPixel !== 1).map((it) => intersection(it.box, box));
   const imageBoxes = joinTouching(toned.filter(({ width, height }) => width > 0 && height > 0));
