@@ -1,6 +1,6 @@
 import { Refusal } from './refusal.js';
 
-export const MAX_FAILURES = 5;
+const MAX_FAILURES = 5;
 export const LOCK_SECONDS = 15 * 60;
 const WINDOW_MS = 15 * 60 * 1000;
 

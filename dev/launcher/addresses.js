@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const PROJECT_ID = 'demo-faxwren';
-export const REGION = 'us-central1';
+const REGION = 'us-central1';
 export const LOOPBACK = '127.0.0.1';
 export const DEFAULT_BASE_PORT = 8100;
 

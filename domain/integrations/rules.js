@@ -7,7 +7,7 @@ import { TOOL_IDS, TOOLS, writesRows } from './tools.js';
 
 export const PUSH_EVENTS = ['received', 'delivered', 'failed'];
 export const OPT_INS = ['sender', 'summary', 'fields', 'pdf'];
-export const MAX_RULE_NUMBERS = 50;
+const MAX_RULE_NUMBERS = 50;
 
 export const optInsOf = (tool) =>
   OPT_INS.filter((each) => each !== 'pdf' || TOOLS[tool].maxPdfBytes);

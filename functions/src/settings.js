@@ -93,7 +93,7 @@ export const SETTINGS = {
 };
 
 /** Names each setting that is missing or wrong. It never quotes a value. */
-export class SettingsError extends Error {
+class SettingsError extends Error {
   constructor(problems) {
     super(['Faxwren is not configured:', ...problems].join('\n  '));
     this.name = 'SettingsError';

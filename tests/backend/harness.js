@@ -11,6 +11,7 @@ import { daily, runInEveryArea } from '../../functions/src/handlers/schedules.js
 import { runDueJobs } from '../../functions/src/jobs/runner.js';
 import { sendFiles } from '../../functions/src/sending/submit.js';
 import { textPdf } from '../support/documents.js';
+import { createTestClock } from '../support/testClock.js';
 
 export const TEST_IP = '203.0.113.7';
 export const TEST_RECIPIENT = '+12025550143';
@@ -35,7 +36,7 @@ const tokenOf = (account) =>
  * trigger fires here: jobs run when a test calls `runJobs` or `advance`.
  */
 export async function createTestBackend({ ports, settings, ...standInOptions } = {}) {
-  const standIns = createStandIns(standInOptions);
+  const standIns = createStandIns({ clock: createTestClock(), ...standInOptions });
   const logs = [];
   const projectId = `demo-${randomUUID().slice(0, 13)}`;
   const ctx = createContext(

@@ -32,7 +32,7 @@ async function guessWrong(email, times) {
 async function resetPassword({ uid }) {
   // Firebase stamps a change in whole seconds.
   await sleep(1000 - (Date.now() % 1000));
-  await t.ctx.auth.updateUser(uid, { password: 'a brand new password' });
+  await t.ctx.auth.updateUser(uid, { password: 'a brand new password', emailVerified: true });
 }
 
 describe('the lockout', () => {
@@ -149,6 +149,22 @@ describe('every sign-in ends at once', () => {
     expect(await useAccount(thief)).toBe('signed_out');
     expect(await auditedActions(t, account)).toContain('password.changed');
   });
+});
+
+test.each([
+  ['an unverified account loses', false, 0],
+  ['a verified account keeps', true, 1],
+])('after a reset by email, %s its keys and webhook', async (_what, emailVerified, left) => {
+  const account = await t.account({ withApiKey: true });
+  const userId = account.uid;
+  await t.ctx.auth.updateUser(userId, { emailVerified });
+  await t.call(await newSignIn(t, account), 'saveWebhook', { url: 'http://127.0.0.1:9/' });
+
+  await resetPassword(account);
+  await newSignIn(t, account);
+
+  expect(await t.list('apiKeys', { userId, revokedAt: null })).toHaveLength(left);
+  expect(await t.list('webhooks', { userId })).toHaveLength(left);
 });
 
 test("a proof of signing in again must be the caller's own, and recent", async () => {

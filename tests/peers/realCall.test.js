@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
+import { createClockStandIn } from '../../dev/standIns/clock.js';
 import { operate } from '../../functions/operator/operate.js';
 import { isFreshlySigned } from '../../functions/src/core/signature.js';
 import { readFile as openStoredFile } from '../../functions/src/encryption/files.js';
@@ -18,6 +19,7 @@ afterAll(stop);
 const { carrier, keyService, mediaStore, mailer, mailbox, push, numbers, settings } = portsWith({});
 const dials = vi.spyOn(carrier, 'submit');
 const t = await createTestBackend({
+  clock: createClockStandIn(),
   ports: { carrier, keyService, mediaStore, mailer, mailbox, push, numbers },
   settings,
 });

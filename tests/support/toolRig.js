@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import express from 'express';
 import { rowFieldsOf, suggestColumns } from '@faxwren/domain/integrations/columns.js';
 import { TOOLS, writesRows } from '@faxwren/domain/integrations/tools.js';
-import { createClockStandIn } from '../../dev/standIns/clock.js';
 import { createDevHttp } from '../../dev/tools/devHttp.js';
 import { createToolStandIns } from '../../dev/tools/index.js';
 import { devToolSettings, WEBHOOK_URLS } from '../../dev/tools/settings.js';
+import { createTestClock } from './testClock.js';
 
 export const KNOWN_SENDER = '+13125550188';
 export const SHARED_LINE = '+16175550109';
@@ -32,7 +32,7 @@ export const HOSTILE = {
 
 /** The tools' stand-ins on a loopback port, with the client and the settings that reach them. */
 export async function serveTools() {
-  const clock = createClockStandIn();
+  const clock = createTestClock();
   const { router, tools } = createToolStandIns({ clock });
   const server = express().use(router).listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -3,6 +3,7 @@ import { read } from '../core/db.js';
 import { newId } from '../core/ids.js';
 import { ownedBy, userRef } from '../core/refs.js';
 import { credentialsOf } from './credentials.js';
+import { planReclaim } from './reclaim.js';
 import { gateRef } from './refs.js';
 
 /**
@@ -18,6 +19,9 @@ export async function syncCredentials(ctx, caller, { endedBy } = {}) {
       const credentials = await credentialsOf(ctx, { uid: caller.uid });
       const changed = (field) => known && credentials && known[field] !== credentials[field];
       const ending = endedBy ?? (changed('stamp') && 'password.changed');
+      const isNewlyVerified = changed('emailVerified') && credentials.emailVerified;
+      // A reset by email changes the password and verifies the address in one step.
+      const reclaim = changed('stamp') && isNewlyVerified && (await planReclaim(ctx, tx, caller));
 
       if (ending) {
         const devices = await tx.get(ownedBy(ctx, 'pushTokens', caller.uid));
@@ -25,9 +29,8 @@ export async function syncCredentials(ctx, caller, { endedBy } = {}) {
         tx.update(ref, { epoch: epoch + 1, unlockedSessions: [], confirmation: null });
         audit(ctx, caller, ending, {}, tx);
       }
-      if (changed('emailVerified') && credentials.emailVerified) {
-        audit(ctx, caller, 'account.email_verified', {}, tx);
-      }
+      if (isNewlyVerified) audit(ctx, caller, 'account.email_verified', {}, tx);
+      if (reclaim) reclaim();
       tx.update(ref, { credentials });
       return ending ? epoch + 1 : epoch;
     },

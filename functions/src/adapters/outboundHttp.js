@@ -13,7 +13,7 @@ const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
  * `notSent` is true only when no connection was made, so a repeat can't act twice.
  * The message is the code alone, because a URL may hold a secret.
  */
-export class OutboundError extends Error {
+class OutboundError extends Error {
   constructor(code, { notSent = true } = {}) {
     super(code);
     this.name = 'OutboundError';
@@ -22,7 +22,7 @@ export class OutboundError extends Error {
   }
 }
 
-export function isPublicAddress(address) {
+function isPublicAddress(address) {
   const parsed = ipaddr.process(address);
   return parsed.range() === 'unicast' && (parsed.kind() === 'ipv4' || parsed.match(GLOBAL_IPV6));
 }

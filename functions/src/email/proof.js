@@ -5,7 +5,7 @@ import { DAY, secondsBetween } from '../core/time.js';
 const MUST_BE_SIGNED = ['from', 'to', 'subject'];
 const FRESH_FOR = 2 * DAY;
 
-export class DnsUnavailable extends Error {
+class DnsUnavailable extends Error {
   name = 'DnsUnavailable';
 }
 

@@ -37,7 +37,7 @@ export const secretsIn = (reply, earlier = {}) => ({
   refreshToken: reply.refresh_token ?? earlier.refreshToken,
 });
 
-export async function openGrant(ctx, stored) {
+async function openGrant(ctx, stored) {
   const secrets = JSON.parse(await openSecret(ctx, bindingOf(stored.id), stored.sealed));
   return { ...stored, secrets };
 }
