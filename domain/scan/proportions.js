@@ -40,7 +40,8 @@ function paperOdds(aspect) {
 }
 
 /**
- * The true width over height of the rectangle seen as `quad`, in pixels of `photo`.
+ * The true width over height of the rectangle seen as `quad`, in pixels of `photo`. A quad that has
+ * collapsed to a line has none.
  *
  * That depends on the lens. Usually only one focal length makes the corners square, but for a page
  * tilted straight back every one does. So we take the likeliest, weighing square corners, the

@@ -17,12 +17,15 @@ export function scanThumbnail(photo, corners, limits) {
   const cell = Math.ceil(width / CELLS_ACROSS);
   const { paper, columns } = paperTones(page, cell);
   const slope = 255 / (WHITE_FROM - BLACK_FROM);
+  const black = Math.round(BLACK_FROM * slope);
+  const gains = Int32Array.from(paper, (tone) => (256 * slope) / tone);
+  const cellOf = Int32Array.from({ length: width }, (_, x) => x / cell);
   const pixels = new Int32Array(width * height);
   for (let y = 0, at = 0; y < height; y++) {
     const row = Math.floor(y / cell) * columns;
     for (let x = 0; x < width; x++, at++) {
-      const level = (tones[at] / paper[row + ((x / cell) | 0)] - BLACK_FROM) * slope;
-      const ink = level >= 255 ? 0 : level <= 0 ? 255 : 255 - (level | 0);
+      const level = ((tones[at] * gains[row + cellOf[x]]) >> 8) - black;
+      const ink = level >= 255 ? 0 : level <= 0 ? 255 : 255 - level;
       pixels[at] = ~(ink * 0x010101);
     }
   }
@@ -31,7 +34,7 @@ export function scanThumbnail(photo, corners, limits) {
 
 function greyOf({ data, width, height }) {
   const grey = new Uint8Array(width * height);
-  for (let at = 0, green = 1; at < width * height; at++, green += 4) grey[at] = data[green];
+  for (let at = 0, end = grey.length; at < end; at++) grey[at] = data[4 * at + 1];
   return { data: grey, width, height, channels: 1 };
 }
 

@@ -109,6 +109,21 @@ test('crossed corners are refused', () => {
   expect(() => pageSize(FRAME, [a, c, b, d])).toThrow(/corners cross/);
 });
 
+test('any corners that a request may hold give a page or a refusal', () => {
+  const fraction = fc.double({ min: -0.5, max: 1.5, noNaN: true });
+  const corner = fc.record({ x: fraction, y: fraction });
+  const photo = { data: new Uint8Array(12).fill(200), width: 4, height: 3, channels: 1 };
+  const outcomeOf = (corners) => {
+    try {
+      return warpPage(photo, corners, { maxSide: 8 }).data.length > 0 ? 'page' : 'nothing';
+    } catch (error) {
+      return error.code;
+    }
+  };
+  const quads = fc.sample(fc.tuple(corner, corner, corner, corner), { seed: 1, numRuns: 3000 });
+  expect(new Set(quads.map(outcomeOf))).toEqual(new Set(['page', 'bad_corners']));
+});
+
 test('a thumbnail has white paper in light and shadow alike, and keeps the print in both', () => {
   const isInk = (x, y) => y % 40 < 3 && x % 10 < 6;
   const { data } = greyPhoto((x, y) => (isInk(x, y) ? 0.2 : 1) * (x < 300 ? 210 : 110));
