@@ -1,10 +1,11 @@
+import { takeInBands } from './detection/bands.js';
 import { QUICK, THOROUGH, findCandidates } from './detection/candidates.js';
 import { refineOutline } from './detection/refine.js';
 import { oddsOf } from './detection/weights.js';
 import { areaOf, distance, partWithin, regionAround, sidesOf, toFractions } from './geometry.js';
 
 /** The long side, in pixels, of the copy to give `glimpsePage`. */
-export const PREVIEW_SIDE = 160;
+export const PREVIEW_SIDE = 128;
 /** The long side, in pixels, of the copy to give `findPage`. */
 export const PHOTO_SIDE = 640;
 
@@ -14,10 +15,13 @@ const LEAST_KEPT = 0.96;
 const LEAST_FILLED = 0.85;
 // A rectangle with nothing on it is more often a mat or a lid than a page.
 const LEAST_PRINTED = 0.2;
+const DOUBT = { blockOfText: 0.3, fold: 0.25 };
 const RIVALS = 24;
 const WHOLE_PHOTO_WORTH = 0.03;
 // As shares of the photo's long side.
 const CLOSER = { padding: 0.06, largest: 0.68 };
+// Anything much smaller that a closer look turns up is a picture on the page.
+const LEAST_OF_FIRST_LOOK = 0.5;
 const PORTRAIT_BIAS = 0.35;
 const NO_PAGE = Object.freeze({ corners: null, confident: false });
 
@@ -28,11 +32,12 @@ const NO_PAGE = Object.freeze({ corners: null, confident: false });
 export function findPage(photo) {
   const ranked = rank(findCandidates(photo, THOROUGH));
   if (ranked.length === 0) return NO_PAGE;
-  const quad = refineOutline(ranked[0].quad, photo);
-  if (isSureOf(quad, ranked)) return { corners: cornersOf(quad, photo), confident: true };
+  const quad = fitToPaper(ranked[0].quad, photo);
+  const confident = isSureOf(quad, ranked) && !mayCutPage(ranked[0]);
+  if (confident) return { corners: cornersOf(quad, photo), confident };
 
   const guess = bestGuess([...ranked, ...lookCloser(photo, bestGuess(ranked))]);
-  const refined = guess === ranked[0].quad ? quad : refineOutline(guess, photo);
+  const refined = guess === ranked[0].quad ? quad : fitToPaper(guess, photo);
   return { corners: cornersOf(refined, photo), confident: false };
 }
 
@@ -42,6 +47,12 @@ export function glimpsePage(frame) {
   if (ranked.length === 0) return NO_PAGE;
   const { quad } = ranked[0];
   return { corners: cornersOf(quad, frame), confident: isSureOf(quad, ranked) };
+}
+
+function fitToPaper(rough, photo) {
+  const quad = refineOutline(rough, photo);
+  const wider = takeInBands(quad, photo);
+  return wider === quad ? quad : refineOutline(wider, photo);
 }
 
 const rank = (candidates) =>
@@ -60,7 +71,9 @@ function lookCloser(photo, quad) {
   const longSide = ({ width, height }) => Math.max(width, height);
   const region = regionAround(quad, photo, CLOSER.padding * longSide(photo));
   if (longSide(region) > CLOSER.largest * longSide(photo)) return [];
-  return rank(findCandidates(photo, QUICK, region)).filter(({ cues }) => cues.frame === 0);
+  const isSamePage = (other) =>
+    other.cues.frame === 0 && areaOf(other.quad) > LEAST_OF_FIRST_LOOK * areaOf(quad);
+  return rank(findCandidates(photo, QUICK, region)).filter(isSamePage);
 }
 
 /** Whether there is very likely a page, and `outline` is close to it and cuts none of it off. */
@@ -73,6 +86,10 @@ function isSureOf(outline, ranked) {
       Math.max(LEAST_KEPT * areaOf(quad), LEAST_FILLED * areaOf(outline));
   return total(ranked.slice(0, RIVALS).filter(fits)) / (1 + total(ranked)) >= CONFIDENT;
 }
+
+/** An outline with no rival can still be part of a page whose own edges don't show. */
+const mayCutPage = ({ cues }) =>
+  cues.inkInside > DOUBT.blockOfText || cues.sideWithinPaper * (1 + cues.partOfMore) > DOUBT.fold;
 
 const cornersOf = (quad, photo) => toFractions(fromTopLeft(quad), photo);
 

@@ -35,6 +35,8 @@ describe('the page is found', () => {
     ['hardShadow', 0.975],
     ['onFolder', 0.975],
     ['closeUp', 0.975],
+    ['walletCard', 0.975],
+    ['ledger', 0.975],
     ['receipt', 0.95],
     ['bent', 0.95],
     ['creased', 0.95],
@@ -63,6 +65,19 @@ test("a form with a heavy border on a white desk gets the paper's outline", asyn
 test('a form that fills the view is never cropped to its printed box unasked', async () => {
   const scans = await scanMany('overfull', 5, { layout: 'boxed' });
   expect(scans.filter(({ confident, overlap }) => confident && overlap < 0.95)).toHaveLength(0);
+});
+
+test("a band of colour along the paper's edge stays in the page", async () => {
+  for (const { overlap } of await scanMany('letterhead', 5)) expect(overlap).toBeGreaterThan(0.98);
+});
+
+test('a block of small print, on paper whose edges are out of sight, is not cropped to unasked', () => {
+  const isInk = (x, y) =>
+    x > 120 && x < 360 && y > 160 && y < 480 && y % 4 < 2 && (7 * x + 13 * y) % 5 < 4;
+  const data = Uint8Array.from({ length: 480 * 640 * 4 }, (_, at) =>
+    isInk((at >> 2) % 480, Math.floor(at / 4 / 480)) ? 150 : 225,
+  );
+  expect(findPage({ data, width: 480, height: 640, channels: 4 }).confident).toBe(false);
 });
 
 test('a folded corner is where the two edges would meet', async () => {

@@ -62,6 +62,15 @@ export const PAGE_KINDS = {
     layout: dice.pick(['article', 'banner', 'form']),
     surface: dice.pick(['white', 'plain', 'wood']),
   }),
+  walletCard: (dice) => ({
+    paper: { width: 3.37, height: 2.125 },
+    colour: dice.colour(185, 240),
+    layout: 'member',
+    fill: dice.between(0.35, 0.9),
+    curl: 0,
+  }),
+  letterhead: () => ({ layout: 'letterhead' }),
+  ledger: (dice) => ({ layout: 'ledger', surface: dice.pick(['white', 'stone', 'wood']) }),
   darkCover: (dice) => ({
     colour: dice.colour(25, 150),
     layout: dice.pick(['article', 'banner']),

@@ -69,6 +69,12 @@ const part = ({ x, y, width, height }, [top, bottom], [left, right] = [0, 1]) =>
   height: height * (bottom - top),
 });
 
+function band(pen, dice, { x, y, width, height }, colour) {
+  pen.fill(subdivided(rectangle(x, y, width, height)), colour);
+  const title = part({ x, y, width, height }, [0.25, 0.8], [0.05, dice.between(0.4, 0.8)]);
+  text(pen, dice, title, [235, 235, 235], Math.min(width, height) * 0.45);
+}
+
 const LAYOUTS = {
   letter(pen, dice, { area, ink }) {
     text(pen, dice, { ...part(area, [0, 1], [0, 0.55]), height: 0.4 }, ink, 0.36);
@@ -100,6 +106,26 @@ const LAYOUTS = {
     const title = { x: area.x, y: y + height / 4, width: width / 2, height: height / 2 };
     text(pen, dice, title, [235, 235, 235], height * 0.45);
     text(pen, dice, part(area, [0.32, 1]), ink);
+  },
+  /** Narrow bands of colour lie along the paper's very edges. */
+  letterhead(pen, dice, { area, ink, sheet }) {
+    const [depth, colour] = [dice.between(0.035, 0.11), dice.colour(10, 190)];
+    const [head, foot] = [part(sheet, [0, depth]), part(sheet, [1 - depth, 1])];
+    const strips = dice.pick([[head], [foot], [head, foot], [part(sheet, [0, 1], [0, depth])]]);
+    text(pen, dice, part(area, [0.1, 0.9], [0.08, 1]), ink);
+    for (const strip of strips) band(pen, dice, strip, colour);
+  },
+  member(pen, dice, { area, ink, sheet }) {
+    band(pen, dice, part(sheet, [0, dice.between(0.12, 0.26)]), dice.colour(10, 210));
+    picture(pen, dice, part(area, [0.28, 0.9], [0, 0.27]));
+    text(pen, dice, part(area, [0.28, 1], [0.33, 1]), ink);
+  },
+  /** A dense table leaves hardly any margin. */
+  ledger(pen, dice, { ink, sheet }) {
+    const margin = dice.between(0.025, 0.06);
+    const area = part(sheet, [1.5 * margin, dice.between(0.8, 1 - margin)], [margin, 1 - margin]);
+    table(pen, dice, area, ink, 0.025);
+    text(pen, dice, area, ink);
   },
   ruled(pen, dice, { area, sheet }) {
     const rules = [];
