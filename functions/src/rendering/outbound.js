@@ -11,10 +11,12 @@ import { openSource, withSource } from './sources/open.js';
 // About the ink of a page number, or of a scanner's dust.
 const BLANK_DOTS = 400;
 const DARK_SHARE = 0.5;
+// A prime, so that the sample doesn't keep to the same columns.
+const SAMPLE = { oneIn: 23 };
 
 function warningFor(bitmap, box) {
   if (countBlack(bitmap, { enough: BLANK_DOTS }) < BLANK_DOTS) return 'blank';
-  return countBlack(bitmap, { oneIn: 23 }) > box.width * box.height * DARK_SHARE ? 'dark' : null;
+  return countBlack(bitmap, SAMPLE) > box.width * box.height * DARK_SHARE ? 'dark' : null;
 }
 
 async function renderPage(page, rotation) {

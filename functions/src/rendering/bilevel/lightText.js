@@ -13,7 +13,7 @@ const MIN_WRITING_TILES = 24;
 export function lightWritingOn(tiles, { body, lightMarks, floors, tone }) {
   const bright = lightMarks.filter((tile) => tiles.brightest[tile] > CLEARLY_LIGHT * tone);
   const thin = countOf(bright, (tile) => !tiles.isMostlyGround(tile));
-  if (thin < Math.max(MIN_WRITING_TILES, 0.7 * bright.length) || body.length < thin) return [];
+  if (thin < Math.max(MIN_WRITING_TILES, 0.4 * bright.length) || body.length < 4 * thin) return [];
 
   const marks = new Map(bright.map((tile) => [tile, floors.get(tile)]));
   const isInRow = (tile) => marks.has(tile - 1) || marks.has(tile) || marks.has(tile + 1);

@@ -44,6 +44,7 @@ class BitWriter {
 }
 
 const END_MARKS = 4;
+const RUNS = [WHITE_RUNS, BLACK_RUNS];
 
 /** Lists where row `y` changes colour: to black at even places of the list, to white at odd ones. */
 function findChanges({ words, wordsPerRow }, width, y, changes) {
@@ -76,10 +77,6 @@ function addRun(codes, count, length, runCodes) {
   return at + 1;
 }
 
-// An imported name is looked up afresh at each use, which the inner loop can't afford.
-const RUNS = [WHITE_RUNS, BLACK_RUNS];
-const SHIFTS = VERTICAL;
-
 /**
  * Codes a row against the one above, and gives the count of its `codes`. a0, a1, b1 and b2 are the
  * standard's own names.
@@ -100,7 +97,7 @@ function codeRow(codes, row, above, width) {
       a0 = b2;
       b += 2;
     } else if (shift >>> 0 <= 6) {
-      codes[count++] = SHIFTS[shift];
+      codes[count++] = VERTICAL[shift];
       a0 = a1;
       a += 1;
       b += b > 0 && above[b - 1] > a0 ? -1 : 1;

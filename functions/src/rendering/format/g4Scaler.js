@@ -9,40 +9,36 @@ const blend = (paper, ink, covered) => paper + (Math.imul(ink - paper, covered) 
 class Row {
   constructor(width, sourceWidth) {
     this.places = new Int32Array(sourceWidth + 1).map((_, x) => (x * width * PARTS) / sourceWidth);
-    // The running sum of `slopes` is how much of each dot is black. `edges` has a bit for each dot
-    // in which a run starts or ends, so the plain stretches between those are never visited.
+    // The running sum of `slopes` is how much of each dot is black. Most spans of eight have none.
     this.slopes = new Int32Array(width + 2);
-    this.edges = new Int32Array((width >> 5) + 1);
+    this.hasSlope = new Uint8Array((width >> 3) + 2);
     this.width = width;
   }
 
   add(changes, count, weight) {
-    const { slopes, places, edges } = this;
+    const { slopes, places, hasSlope } = this;
     for (let at = 0, signed = weight | 0; at < count; at++, signed = -signed | 0) {
       const place = places[changes[at]];
       const x = place >> 8;
       slopes[x] += Math.imul(signed, PARTS - (place & 255));
       slopes[x + 1] += Math.imul(signed, place & 255);
-      edges[x >> 5] |= 1 << (x & 31);
+      hasSlope[x >> 3] = hasSlope[(x + 1) >> 3] = 1;
     }
   }
 
   /** Puts `ink` on the row of `data` from `start`, and empties this one. */
   paint(data, start, ink) {
-    const { slopes, edges, width } = this;
-    for (let word = 0, x = 0, covered = 0; word < edges.length; word++) {
-      for (let bits = edges[word]; bits !== 0; bits &= bits - 1) {
-        const edge = (word << 5) + 31 - Math.clz32(bits & ~(bits - 1));
+    const { slopes, hasSlope, width } = this;
+    for (let first = 0, covered = 0; first < width; first += 8) {
+      if ((hasSlope[first >> 3] | covered) === 0) continue;
+      hasSlope[first >> 3] = 0;
+      for (let x = first, end = Math.min(first + 8, width); x < end; x++) {
         covered = (covered + slopes[x]) | 0;
         slopes[x] = 0;
-        for (; covered > 0 && x < edge; x++) data[start + x] = blend(data[start + x], ink, covered);
-        covered = (covered + slopes[edge]) | 0;
-        if (edge < width) data[start + edge] = blend(data[start + edge], ink, covered);
-        x = edge + 1;
+        const at = (start + x) | 0;
+        data[at] = blend(data[at], ink, covered);
       }
-      edges[word] = 0;
     }
-    slopes.fill(0);
   }
 }
 
