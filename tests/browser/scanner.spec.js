@@ -1,4 +1,5 @@
 import { WHOLE_PHOTO, isConvex, overlap } from '@faxwren/domain/scan/geometry.js';
+import sharp from 'sharp';
 import {
   handle,
   handlePlaces,
@@ -7,7 +8,15 @@ import {
   takePhoto,
   test,
 } from './support/camera.js';
-import { addFiles, button, expectGrid, goToOrder, gridPages, openSend } from './support/send.js';
+import {
+  addFiles,
+  button,
+  expectGrid,
+  goToOrder,
+  goToRecipient,
+  gridPages,
+  openSend,
+} from './support/send.js';
 import { expect } from './support/test.js';
 
 const expectHandlesAt = (page, corners) =>
@@ -74,12 +83,12 @@ test('with no camera, a library photo is added and cropped from the grid', async
   await expect(page.getByRole('heading', { name: 'No camera found' })).toBeVisible();
   await addFiles(
     page,
-    { 'Desk.jpg': scene.jpeg },
+    { 'Desk.jpg': scene.jpeg, 'Desk.png': await sharp(scene.jpeg).png().toBuffer() },
     { from: 'Choose from Photos', mimeType: 'image/jpeg' },
   );
 
-  await goToOrder(page);
-  await gridPages(page).click();
+  await button(page, 'Order 2 pages').click();
+  await gridPages(page).first().click();
   await button(page, 'Crop to page').click();
   await expectHandlesAt(page, scene.corners);
   for (let press = 0; press < 8; press++) await handle(page, 'Top left').press('ArrowRight');
@@ -87,9 +96,22 @@ test('with no camera, a library photo is added and cropped from the grid', async
   expect(adjusted[0].x - scene.corners[0].x).toBeGreaterThan(0.07);
   await button(page, 'Save').click();
 
-  await gridPages(page).click();
+  await gridPages(page).first().click();
   await button(page, 'Adjust corners').click();
   await expectHandlesAt(page, adjusted);
   await button(page, 'Fit to page').click();
   await expectHandlesAt(page, scene.corners);
+  await button(page, 'Save').click();
+
+  await test.step('a PNG, which goes up untouched, can be cropped too, also after a restart', async () => {
+    await page.reload();
+    await gridPages(page).last().click();
+    await button(page, 'Crop to page').click();
+    await expectHandlesAt(page, scene.corners);
+    await button(page, 'Save').click();
+    await goToRecipient(page);
+    const preview = await button(page, 'Enlarge page 2').locator('img').getAttribute('src');
+    const { channels } = await sharp(Buffer.from(preview.split(',')[1], 'base64')).stats();
+    expect(channels[0].mean, 'paper with no desk around it').toBeGreaterThan(235);
+  });
 });

@@ -31,7 +31,7 @@ export async function loadDraft({ files, privateStorage }, uid) {
   const used = filesOf(draft);
 
   // An address lasts for one run of the app. A file that has gone is reported when it is uploaded.
-  for (const file of used.filter(({ drawnBy }) => drawnBy === 'image')) {
+  for (const file of used.filter(({ size }) => size)) {
     file.uri = await files.uriOf(file.path).catch(() => null);
   }
   await files

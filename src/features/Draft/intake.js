@@ -7,6 +7,10 @@ const PHOTO = { maxShortSide: 2000, quality: 0.7 };
 // A photo over the fax's limit may still shrink to fit. Anything past this is not even read.
 const MAX_PICKED_BYTES = 3 * MAX_FAX_BYTES;
 
+const CROPPABLE = ['png', 'webp'];
+// Corners are fractions, so a small copy of a picture gives all that cropping needs: its shape.
+const SHAPE_SIDE = 320;
+
 const FOR_THE_SERVER = { drawnBy: 'server', pageCount: null };
 
 /** Writes the draft's own copy of a file. */
@@ -41,6 +45,17 @@ async function keepPhoto(ports, place, { bytes, ...size }) {
   return { ...file, kind: 'photo', drawnBy: 'image', pageCount: 1, size, uri };
 }
 
+/** The server draws this picture. If the device can show it too, its `size` lets it be cropped. */
+async function keepUntouched(ports, place, { uri, bytes, format }) {
+  const file = await keepFile(ports, place, { bytes, format });
+  const source = { ...file, kind: 'photo', ...FOR_THE_SERVER };
+  const small =
+    CROPPABLE.includes(format) && (await ports.images.pixels(uri, SHAPE_SIDE).catch(() => null));
+  if (!small) return source;
+  const size = { width: small.width, height: small.height };
+  return { ...source, size, uri: await ports.files.uriOf(file.path) };
+}
+
 export async function takeScan(ports, place, uri) {
   const photo = await keepPhoto(ports, place, await ports.images.toJpeg(uri, PHOTO));
   return { ...photo, kind: 'scan' };
@@ -57,5 +72,5 @@ export async function takePicked(ports, place, { uri, size }) {
   const isCameraPhoto = format === 'heic' || (format === 'jpeg' && isPlainJpeg(bytes));
   const photo = isCameraPhoto && (await ports.images.toJpeg(uri, PHOTO).catch(() => null));
   if (photo) return keepPhoto(ports, place, photo);
-  return { ...(await keepFile(ports, place, { bytes, format })), kind: 'photo', ...FOR_THE_SERVER };
+  return keepUntouched(ports, place, { uri, bytes, format });
 }

@@ -33,9 +33,8 @@ async function fromServer(ports, { source, pageIndex, width }) {
 async function pagePicture(ports, { source, pageIndex, corners, isLarge }, { getState }) {
   const width = isLarge ? LARGE_WIDTH : THUMBNAIL_WIDTH;
   const page = { source, pageIndex, corners, width };
-  if (source.drawnBy === 'image') {
-    return corners ? photoTurns.runExclusive(() => straightened(ports, page)) : source.uri;
-  }
+  if (corners) return photoTurns.runExclusive(() => straightened(ports, page));
+  if (source.drawnBy === 'image') return source.uri;
   if (source.drawnBy === 'pdf') {
     const isUrgent = isLarge || source.kind === 'cover';
     const drawn = await ports.pdf
@@ -50,7 +49,7 @@ async function pagePicture(ports, { source, pageIndex, corners, isLarge }, { get
   });
 }
 
-export const picturesApi = api.injectEndpoints({
+const picturesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The address of a picture of one draft page, before its rotation. */
     pagePicture: build.query(portCall(pagePicture)),
