@@ -1,4 +1,5 @@
 import { formatFaxNumber } from '../faxNumber.js';
+import { ZONED_TIME_FORMAT } from '../timeFormat.js';
 import { inertText } from './inertText.js';
 
 const WORDING = {
@@ -22,21 +23,12 @@ const SAMPLE = {
   },
 };
 
-const TIME_FORMAT = {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZoneName: 'short',
-};
-
 function formatTime(at, timeZone) {
   try {
-    return at.toLocaleString('en-US', { ...TIME_FORMAT, timeZone: timeZone ?? 'UTC' });
+    return at.toLocaleString('en-US', { ...ZONED_TIME_FORMAT, timeZone: timeZone ?? 'UTC' });
   } catch {
     // The zone comes from the user's device, and may be one that we don't know.
-    return at.toLocaleString('en-US', { ...TIME_FORMAT, timeZone: 'UTC' });
+    return at.toLocaleString('en-US', { ...ZONED_TIME_FORMAT, timeZone: 'UTC' });
   }
 }
 

@@ -1,3 +1,4 @@
+import { ZONED_TIME_FORMAT } from '@faxwren/domain/timeFormat.js';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -19,15 +20,7 @@ export const formatDate = (at) => format(at, 'PP');
 export const formatDateTime = (at) => format(at, 'PPp');
 
 /** "Jan 7, 2027, 2:19 PM EST", for a time that serves as proof. */
-export const formatZonedDateTime = (at) =>
-  new Date(at).toLocaleString('en-US', {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-  });
+export const formatZonedDateTime = (at) => new Date(at).toLocaleString('en-US', ZONED_TIME_FORMAT);
 
 /** As short as a list row allows: "9:41 AM", "Yesterday", "Jan 4" or "Jan 4, 2025". */
 export function formatWhen(at) {

@@ -1,7 +1,7 @@
+import { faxesOf } from '../browser/support/firestore.js';
 import {
   addFiles,
   button,
-  faxesOf,
   goToOrder,
   goToRecipient,
   numberField,

@@ -7,7 +7,10 @@ test('Email-to-fax from an unregistered address', async ({ page, signIn, stack }
   const account = await signIn({ creditsCents: 500 });
   await page.getByRole('link', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Email to fax' }).click();
-  const to = await page.getByText(/^send@/).innerText();
+  const to = await page
+    .getByRole('main')
+    .getByText(/^send@/)
+    .innerText();
   const from = `not-${account.email}`;
   const subject = unusedNumber();
 

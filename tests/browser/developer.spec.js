@@ -67,7 +67,10 @@ test('an address is registered with its code, and its email is faxed', async ({
   await expect(page.getByRole('button', { name: `Remove ${from}` })).toBeVisible();
   await expectAccessible(page);
 
-  const to = await page.getByText(/^send@/).innerText();
+  const to = await page
+    .getByRole('main')
+    .getByText(/^send@/)
+    .innerText();
   await stack.receiveMail(
     MAIL_SHAPES.Gmail({ from, to, subject: unusedNumber(), pdf: await textPdf() }),
   );

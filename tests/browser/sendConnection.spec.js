@@ -1,4 +1,5 @@
 import { faxTiff, photo, textPdf } from '../support/documents.js';
+import { faxesOf } from './support/firestore.js';
 import {
   addCover,
   addFiles,
@@ -6,7 +7,6 @@ import {
   button,
   draftFiles,
   expectGrid,
-  faxesOf,
   goToOrder,
   goToRecipient,
   gridPages,

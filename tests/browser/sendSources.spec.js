@@ -8,13 +8,13 @@ import {
   photo,
   textPdf,
 } from '../support/documents.js';
+import { faxesOf } from './support/firestore.js';
 import {
   addFiles,
   attachment,
   button,
   draftFiles,
   expectGrid,
-  faxesOf,
   goToOrder,
   goToRecipient,
   gridPages,

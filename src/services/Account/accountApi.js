@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { liveDoc, portCall } from '../endpoints';
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     account: build.query(liveDoc((_, uid) => `users/${uid}`)),
     updateProfile: build.mutation(

@@ -2,7 +2,7 @@ import { api } from '../api';
 import { callable, liveDoc, liveList, portCall } from '../endpoints';
 
 /** The one query behind the list, its filters and its search. */
-export const inboxQuery = ({ category, isUnread, terms = [], limit }, uid) => ({
+const inboxQuery = ({ category, isUnread, terms = [], limit }, uid) => ({
   collection: 'faxes',
   where: [
     ['userId', '==', uid],

@@ -1,7 +1,7 @@
 import { useInboxQuery } from './inboxApi';
 
 /** Counting stops one past this, so that a large backlog costs no more reads than a small one. */
-export const MOST_UNREAD_SHOWN = 25;
+const MOST_UNREAD_SHOWN = 25;
 
 export function useUnreadCount() {
   const { data } = useInboxQuery({ isUnread: true, limit: MOST_UNREAD_SHOWN + 1 });

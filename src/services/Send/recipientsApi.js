@@ -3,7 +3,7 @@ import { liveList, portCall } from '../endpoints';
 
 const MOST_RECIPIENTS = 100;
 
-export const recipientsApi = api.injectEndpoints({
+const recipientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     recipients: build.query(
       liveList((_, uid) => ({

@@ -3,7 +3,7 @@ import { liveDoc, portCall } from '../endpoints';
 
 const THUMBNAIL_WIDTH = 200;
 
-export const renderingsApi = api.injectEndpoints({
+const renderingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     rendering: build.query(liveDoc((id) => `renderings/${id}`)),
     renderingPictures: build.query(

@@ -6,7 +6,7 @@ import { chromiumOptions } from './chromium.js';
 import { button } from './send.js';
 import { test as base, expect } from './test.js';
 
-export const CORNERS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
+const CORNERS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
 
 /** A letter on a wooden desk, seen at a slant. `choices` change the scene. */
 export const letterOnDesk = (choices) =>

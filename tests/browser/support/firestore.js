@@ -11,16 +11,27 @@ async function asOwner(url, method, body) {
   return response.json();
 }
 
-/** An account's audit events, each as "actor action". */
-export async function auditTrail(stack, { uid }) {
+async function fieldsOwnedBy(stack, { uid }, collectionId) {
   const where = {
     fieldFilter: { field: { fieldPath: 'userId' }, op: 'EQUAL', value: { stringValue: uid } },
   };
-  const structuredQuery = { from: [{ collectionId: 'auditEvents' }], where };
+  const structuredQuery = { from: [{ collectionId }], where };
   const rows = await asOwner(`${stack.firestoreUrl}:runQuery`, 'POST', { structuredQuery });
-  return rows.map(
-    ({ document: { fields } }) => `${fields.actor.stringValue} ${fields.action.stringValue}`,
-  );
+  return rows.flatMap(({ document }) => document?.fields ?? []);
+}
+
+/** An account's audit events, each as "actor action". */
+export async function auditTrail(stack, account) {
+  const events = await fieldsOwnedBy(stack, account, 'auditEvents');
+  return events.map(({ actor, action }) => `${actor.stringValue} ${action.stringValue}`);
+}
+
+export async function faxesOf(stack, account) {
+  const faxes = await fieldsOwnedBy(stack, account, 'faxes');
+  return faxes.map(({ remoteNumber, pageCount }) => ({
+    to: remoteNumber.stringValue,
+    pageCount: Number(pageCount.integerValue),
+  }));
 }
 
 /** Makes one fax older, since the clock is shared with every other test. */

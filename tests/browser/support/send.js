@@ -56,23 +56,6 @@ export async function dragPage(page, from, to) {
   await page.mouse.up();
 }
 
-/** The account's faxes as the database has them. */
-export async function faxesOf({ firestoreUrl }, { uid }) {
-  const fieldFilter = { field: { fieldPath: 'userId' }, op: 'EQUAL', value: { stringValue: uid } };
-  const response = await fetch(`${firestoreUrl}:runQuery`, {
-    method: 'POST',
-    headers: { authorization: 'Bearer owner' },
-    body: JSON.stringify({
-      structuredQuery: { from: [{ collectionId: 'faxes' }], where: { fieldFilter } },
-    }),
-  });
-  const documents = (await response.json()).flatMap(({ document }) => document ?? []);
-  return documents.map(({ fields }) => ({
-    to: fields.remoteNumber.stringValue,
-    pageCount: Number(fields.pageCount.integerValue),
-  }));
-}
-
 /** The draft's own copies in the browser, as `{path, bytes}`. */
 export const draftFiles = (page) =>
   page.evaluate(async () => {
