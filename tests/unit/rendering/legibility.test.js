@@ -56,8 +56,8 @@ test('a tilted page under a hard shadow is straightened and loses at most 2% of 
 });
 
 test('the corner of a soft shadow is not taken for a photograph', async () => {
-  const ramp = (distance) => 1 / (1 + Math.exp(-distance / 0.016));
-  const light = (x, y) => 215 - 120 * ramp(x - 0.35) * ramp(y - 0.4);
+  const ramp = (distance) => 1 / (1 + Math.exp(-distance / 0.012));
+  const light = (x, y) => 215 - 120 * ramp(x + 0.3 * y - 0.47) * ramp(y - 0.3 * x - 0.295);
   const [shaded, even] = [await photographedPage(light), await photographedPage(() => 215)];
   const CORNER = { left: 0.25, right: 0.5, top: 0.3, bottom: 0.55 };
   const blackDots = async ({ bytes }) => inkIn(await renderedDots(bytes), CORNER).count;
