@@ -7,9 +7,11 @@ const INTEGRATIONS = ['Dedupe', 'GlobalHandlers', 'ReactNativeErrorHandlers', 'R
 const ERROR_TYPE = /^[A-Za-z]{0,50}(Error|Exception|Rejection|Refusal)$/;
 const OUR_CODE = /\.(js|jsx|bundle|jsbundle|hbc)$/;
 
-const allowedFrames = (frames = []) =>
+// A stack starts with the error's message, and a line of that can pass for a frame.
+const allowedFrames = (frames = [], message = '') =>
   frames
     .filter(({ filename, lineno }) => lineno && OUR_CODE.test(filename))
+    .filter(({ lineno }) => !message.includes(`:${lineno}`))
     .map(({ filename, function: name, lineno, colno }) => ({
       filename,
       function: name,
@@ -18,9 +20,9 @@ const allowedFrames = (frames = []) =>
     }));
 
 // An error's message can quote a name, a number or a file name, so it never leaves.
-const allowedException = ({ type, stacktrace, mechanism }) => ({
+const allowedException = ({ type, value, stacktrace, mechanism }) => ({
   type: ERROR_TYPE.test(type) ? type : 'Error',
-  stacktrace: { frames: allowedFrames(stacktrace?.frames) },
+  stacktrace: { frames: allowedFrames(stacktrace?.frames, value) },
   mechanism: { type: 'generic', handled: mechanism?.handled },
 });
 

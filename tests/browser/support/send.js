@@ -43,9 +43,18 @@ export async function expectGrid(page, names) {
   await expect.poll(labels).toEqual(names.map((name, at) => `Page ${at + 1}: ${name}`));
 }
 
+/** Runs in the page. The grid ignores a press until it has measured and placed its tiles. */
+function isPlacedByGrid(tile) {
+  for (let box = tile; box.offsetWidth < 2 * tile.offsetWidth; box = box.parentElement) {
+    if (getComputedStyle(box).position === 'absolute') return true;
+  }
+  return false;
+}
+
 /** Holds the page at position `from` until it lifts, and drops it on the one at `to`. */
 export async function dragPage(page, from, to) {
   const tile = (number) => page.getByRole('button', { name: `Page ${number}: ` });
+  await expect.poll(() => tile(from).evaluate(isPlacedByGrid)).toBe(true);
   await tile(from).hover();
   const { x, y, width, height } = await tile(to).boundingBox();
   await page.mouse.down();
