@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { isInFlight, MAX_DIALS } from '@faxwren/domain/faxState.js';
 import { Refusal } from '@faxwren/domain/refusal.js';
 import PQueue from 'p-queue';
@@ -40,43 +41,54 @@ function randomStream(...name) {
  * on. One that stalls is added to `stalled`, to be resumed after its lease has run out.
  */
 function runUnreliably(ctx, { random, stalled, tally }, work) {
-  return new Promise((abandon) => {
-    const die = () => new Promise(() => abandon());
-    const stall = () =>
-      new Promise((resume) => {
-        stalled.push(() => new Promise((next) => resume((abandon = next))));
-        abandon();
-      });
+  const worker = new EventEmitter();
+  const ended = once(worker, 'end').then(([outcome]) => outcome);
+  const endedOrStalled = () => Promise.race([ended, once(worker, 'stall').then(() => null)]);
+  const die = () => new Promise(() => worker.emit('end', null));
 
-    const unreliable =
-      (method, faults = FAULTS) =>
-      async (...args) => {
-        const fault = random.chance(FAULT_RATE) && random.pick(faults);
-        if (fault) tally.faults += 1;
-        if (fault === 'fail') throw Object.assign(new Error('refused'), { notSent: true });
-        if (fault === 'dieBefore') await die();
-        if (fault === 'stallBefore') await stall();
-        const result = await method(...args);
-        if (fault === 'loseReply') throw new Error('reply lost');
-        if (fault === 'dieAfter') await die();
-        if (fault === 'stallAfter') await stall();
-        return result;
-      };
+  function resume() {
+    const next = endedOrStalled();
+    worker.emit('resume');
+    return next;
+  }
 
-    // An adapter's own time limit ends a request long before a lease does.
-    const portFaults = FAULTS.filter((fault) => fault !== 'stallBefore');
-    const ports = FAULTY_PORTS.map((name) => [
-      name,
-      Object.fromEntries(
-        Object.entries(ctx[name]).map(([key, method]) => [key, unreliable(method, portFaults)]),
-      ),
-    ]);
-    const db = { ...ctx.db, transaction: unreliable(ctx.db.transaction) };
-    work({ ...ctx, ...Object.fromEntries(ports), db }).then(
-      (result) => abandon({ result }),
-      (error) => abandon({ error }),
-    );
-  });
+  function stall() {
+    // Calls made side by side stall and resume together.
+    if (worker.listenerCount('resume') === 0) stalled.push(resume);
+    worker.emit('stall');
+    return once(worker, 'resume');
+  }
+
+  const unreliable =
+    (method, faults = FAULTS) =>
+    async (...args) => {
+      const fault = random.chance(FAULT_RATE) && random.pick(faults);
+      if (fault) tally.faults += 1;
+      if (fault === 'fail') throw Object.assign(new Error('refused'), { notSent: true });
+      if (fault === 'dieBefore') await die();
+      if (fault === 'stallBefore') await stall();
+      const result = await method(...args);
+      if (fault === 'loseReply') throw new Error('reply lost');
+      if (fault === 'dieAfter') await die();
+      if (fault === 'stallAfter') await stall();
+      return result;
+    };
+
+  // An adapter's own time limit ends a request long before a lease does.
+  const portFaults = FAULTS.filter((fault) => fault !== 'stallBefore');
+  const ports = FAULTY_PORTS.map((name) => [
+    name,
+    Object.fromEntries(
+      Object.entries(ctx[name]).map(([key, method]) => [key, unreliable(method, portFaults)]),
+    ),
+  ]);
+  const db = { ...ctx.db, transaction: unreliable(ctx.db.transaction) };
+  const first = endedOrStalled();
+  work({ ...ctx, ...Object.fromEntries(ports), db }).then(
+    (result) => worker.emit('end', { result }),
+    (error) => worker.emit('end', { error }),
+  );
+  return first;
 }
 
 async function assertNoneLostOrDoubled(t, orders) {
