@@ -68,6 +68,7 @@ export function coverSheetSvg({ title, rows, message, footnote }) {
     height: BODY_HEIGHT - table.height,
     lineHeight: LINE_HEIGHT,
   });
+  const noteStyle = `font-size: ${note.fontSize}px; word-break: ${note.breaksWords ? 'break-all' : 'normal'}`;
   const { width, height } = COVER_SIZE;
 
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"
@@ -77,7 +78,7 @@ export function coverSheetSvg({ title, rows, message, footnote }) {
         <style>${STYLE}</style>
         <div class="title">${escapeHtml(title)}</div>
         ${filledRows.map((row) => rowMarkup(row, table.fontSize)).join('')}
-        <div class="message" style="font-size: ${note.fontSize}px">${escapeHtml(note.text)}</div>
+        <div class="message" style="${noteStyle}">${escapeHtml(note.text)}</div>
         <div class="footnote">${escapeHtml(footnote)}</div>
       </div>
     </foreignObject>

@@ -43,6 +43,7 @@ export function heightOf(text, { width, fontSize, lineHeight }) {
 /**
  * The message and the largest font size at which it fits the box. No word is ever dropped: when
  * there are too many lines, blank ones go first, and then the rest are joined with slashes.
+ * If even that may not fit, words are broken so that every line is full.
  */
 export function fitMessage(message, box) {
   const lines = message.split('\n').filter((line) => line.trim());
@@ -51,5 +52,5 @@ export function fitMessage(message, box) {
     MESSAGE_FONT_SIZES.map((fontSize) => ({ text, fontSize })),
   );
   const fits = ({ text, fontSize }) => heightOf(text, { ...box, fontSize }) <= box.height;
-  return layouts.find(fits) ?? layouts.at(-1);
+  return layouts.find(fits) ?? { ...layouts.at(-1), breaksWords: true };
 }

@@ -8,6 +8,7 @@ const HARD_TEXTS = {
   prose: 'Please find the signed referral enclosed, with the results from May. ',
   'one long word': 'W',
   'words of over half a line': `${'M'.repeat(31)} `,
+  'wider words still': `${'W'.repeat(33)} `,
   'a letter a line': 'W\n',
   'blank lines': 'Item\n\n\n\n\n\n',
   'a list': 'Metformin 500 mg, twice daily with food\n',
