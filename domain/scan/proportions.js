@@ -1,7 +1,7 @@
 import { perspectiveOnto } from './geometry.js';
 
 // A phone's main lens, about 26 mm on film, as a multiple of the photo's long side.
-export const USUAL_FOCAL_LENGTH = 0.77;
+const USUAL_FOCAL_LENGTH = 0.77;
 const FOCAL_SPREAD = 0.2;
 const FOCAL_STEP = 0.01;
 const FOCAL_RANGE = [-0.8, 1.4];

@@ -3,7 +3,7 @@ import { peakShift } from './numbers.js';
 
 /** How many pixels to either side of a rough line its edge is looked for. */
 export const REACH = 14;
-export const STATIONS = 32;
+const STATIONS = 32;
 
 const SPAN = 2 * REACH + 1;
 const BY_THE_LINE = [-2, -1, 0, 1, 2].map((offset) => REACH + offset);
