@@ -48,6 +48,5 @@ test('a cut-off fax is retried, canceled, delivered and then deleted', async ({
   await press('More');
   await press('Delete fax');
   await confirm('Delete');
-  await page.getByRole('radio', { name: 'All' }).click();
   await expect(page.getByText('Nothing sent yet')).toBeVisible();
 });

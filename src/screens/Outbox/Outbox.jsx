@@ -8,13 +8,13 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { useSentFaxesQuery } from '../../services/Outbox/outboxApi';
 import { SentFaxRow } from './SentFaxRow';
 
-/** A filter lapses when a fax is sent from another screen, or it would hide that fax. */
+/** A filter lapses when it would hide a fax just sent from another screen, or no fax is left. */
 function useStatusFilter() {
   const isFocused = useIsFocused();
   const newestId = useSentFaxesQuery({ limit: 1 }).data?.[0]?.id;
   const [filter, setFilter] = useState({ status: null, newestId });
   if (filter.newestId !== newestId)
-    setFilter({ status: isFocused ? filter.status : null, newestId });
+    setFilter({ status: isFocused && newestId ? filter.status : null, newestId });
   return [filter.status, (status) => setFilter({ status, newestId })];
 }
 
